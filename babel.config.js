@@ -1,0 +1,21 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  plugins: [
+    [
+      'module-resolver',
+      {
+        cwd: __dirname,
+        alias: {
+          '@config': './src/config',
+          '@core': './src/core',
+          '@features': './src/features',
+          '@shared': './src/shared',
+        },
+      },
+    ],
+    // The allowlist keeps every other environment variable out of the bundle.
+    ['module:react-native-dotenv', { allowlist: ['RELAY_URL'] }],
+    // zod uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+  ],
+};
