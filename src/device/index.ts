@@ -1,0 +1,44 @@
+import { Platform } from 'react-native';
+import type { DeviceServices } from '@shared/device/deviceServices';
+import { backgroundFetch } from './backgroundFetch';
+import { clipboard } from './clipboard';
+import { haptics } from './haptics';
+import { lifecycle } from './lifecycle';
+import { links } from './links';
+import { locale } from './locale';
+import { createNetworkMonitor } from './network';
+import { createForegroundService } from './notifications/foregroundService';
+import { createNotificationCenter } from './notifications/notificationCenter';
+import { permissions } from './permissions';
+import { random } from './random';
+import { MetadataQrScanner } from './scanner/MetadataQrScanner';
+import { SnapshotQrScanner } from './scanner/SnapshotQrScanner';
+import { screen } from './screen';
+import { secrets } from './secrets';
+import { createStorage } from './storage';
+import { readSystemInfo } from './system';
+import { createUncaughtErrorSource } from './uncaughtErrors';
+
+/** Call once, while the bundle loads: it registers handlers that headless starts depend on. */
+export function createDeviceServices(): Omit<DeviceServices, 'glances'> {
+  const isAndroid = Platform.OS === 'android';
+  return {
+    storage: createStorage(),
+    secrets,
+    QrScanner: isAndroid ? SnapshotQrScanner : MetadataQrScanner,
+    permissions,
+    links,
+    network: createNetworkMonitor(),
+    lifecycle,
+    locale,
+    system: readSystemInfo(),
+    uncaughtErrors: createUncaughtErrorSource(),
+    haptics,
+    clipboard,
+    random,
+    screen,
+    notifications: createNotificationCenter(),
+    backgroundFetch,
+    foregroundService: isAndroid ? createForegroundService() : undefined,
+  };
+}

@@ -1,0 +1,33 @@
+import jsQR from 'jsqr';
+import type { Image } from 'react-native-nitro-image';
+import type { CameraRef } from 'react-native-vision-camera';
+
+/** Gives about 3 pixels a module to a pairing code that spans a third of the preview. */
+const DECODE_SIZE_PX = 400;
+
+/** Resolves the text of the QR code in the preview's central square, or null. */
+export async function decodeSnapshot(
+  camera: Pick<CameraRef, 'takeSnapshot'>,
+): Promise<string | null> {
+  // Cropping or resizing to the same size shares the bitmap, so none is disposed of early.
+  const images: Image[] = [];
+  try {
+    const snapshot = await camera.takeSnapshot();
+    images.push(snapshot);
+
+    const size = Math.min(snapshot.width, snapshot.height);
+    const left = Math.floor((snapshot.width - size) / 2);
+    const top = Math.floor((snapshot.height - size) / 2);
+    const cropped = await snapshot.cropAsync(left, top, left + size, top + size);
+    images.push(cropped);
+
+    const resized = await cropped.resizeAsync(DECODE_SIZE_PX, DECODE_SIZE_PX);
+    images.push(resized);
+
+    // An ARGB_8888 bitmap is laid out in memory as RGBA, which is the order that jsQR reads.
+    const { buffer, width, height } = await resized.toRawPixelDataAsync();
+    return jsQR(new Uint8ClampedArray(buffer), width, height)?.data ?? null;
+  } finally {
+    images.forEach(image => image.dispose());
+  }
+}
