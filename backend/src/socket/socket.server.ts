@@ -1,0 +1,56 @@
+import type { Server as HttpServer } from 'node:http';
+import {
+  DESKTOP_NAMESPACE,
+  MAX_BODY_BYTES,
+  SOCKET_PING_INTERVAL_MS,
+  SOCKET_PING_TIMEOUT_MS,
+} from '@doorlight/protocol';
+import { Server as Engine, type Socket as EngineSocket } from 'engine.io';
+import { Server } from 'socket.io';
+import { getRateLimit } from '../config/rateLimits';
+import type { RelayContext } from '../context';
+import type { Services } from '../services';
+import { enforceConnectionLimits } from './connectionLimits';
+import { registerDesktopHandlers } from './handlers/desktop.handler';
+import { registerPhoneHandlers } from './handlers/phone.handler';
+import { UpgradeGate } from './upgradeGate';
+
+/** A connection that has not authenticated by then is closed. */
+const HANDSHAKE_TIMEOUT_MS = 10_000;
+
+/** Serves both namespaces on `httpServer`. Returns a function that closes every socket. */
+export function attachSocketServer(
+  httpServer: HttpServer,
+  context: RelayContext,
+  services: Services,
+): () => void {
+  // HTTP long-polling would need sticky sessions.
+  const engine = new Engine({
+    transports: ['websocket'],
+    pingInterval: SOCKET_PING_INTERVAL_MS,
+    pingTimeout: SOCKET_PING_TIMEOUT_MS,
+    maxHttpBufferSize: MAX_BODY_BYTES,
+  });
+  const packetLimit = getRateLimit('socketPackets', context.settings.RATE_LIMIT_SCALE);
+  engine.on('connection', (engineSocket: EngineSocket) => {
+    enforceConnectionLimits(context, packetLimit, engineSocket);
+    // Frees the upgrade request, as https://socket.io/docs/v4/memory-usage/ advises.
+    Object.assign(engineSocket, { request: null });
+  });
+
+  const io = new Server({ serveClient: false, connectTimeout: HANDSHAKE_TIMEOUT_MS }).bind(engine);
+  registerPhoneHandlers(io.of('/'), context, services);
+  registerDesktopHandlers(io.of(DESKTOP_NAMESPACE), context, services);
+
+  const gate = new UpgradeGate(context);
+  httpServer.on('upgrade', async (request, connection, head) => {
+    if (await gate.admitConnection(request, connection)) {
+      engine.handleUpgrade(request, connection, head);
+    }
+  });
+
+  return () => {
+    engine.close();
+    gate.close();
+  };
+}

@@ -1,0 +1,12 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export interface Clock {
+  /** Epoch milliseconds. */
+  now(): number;
+}
+
+export function formatTimestamp(epochMs: number): string {
+  return new Date(epochMs).toISOString();
+}
