@@ -12,6 +12,7 @@ const MAX_CONSECUTIVE_FAILURES = 10_000 / SCAN_DELAY_MS;
 /** The Android scanner: jsQR decodes snapshots, because ML Kit sends usage data to Google. */
 export function SnapshotQrScanner({ isActive, onDecode, onError }: QrScannerProps): ReactElement {
   const cameraRef = useRef<CameraRef>(null);
+  const pendingDecodeRef = useRef<Promise<string | null> | null>(null);
   const reportText = useEffectEvent(onDecode);
   const reportError = useEffectEvent(onError);
 
@@ -24,11 +25,14 @@ export function SnapshotQrScanner({ isActive, onDecode, onError }: QrScannerProp
     async function scanFrame(): Promise<void> {
       let text: string | null = null;
       try {
-        text = cameraRef.current && (await decodeSnapshot(cameraRef.current));
+        // A decode that began before a pause may still be running.
+        pendingDecodeRef.current ??= cameraRef.current && decodeSnapshot(cameraRef.current);
+        text = await pendingDecodeRef.current;
         failureCount = 0;
       } catch {
         failureCount += 1;
       }
+      pendingDecodeRef.current = null;
       if (isCancelled) return;
       timer = setTimeout(scanFrame, SCAN_DELAY_MS);
       if (text) reportText(text);
