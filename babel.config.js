@@ -18,4 +18,5 @@ module.exports = {
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
   ],
+  env: { production: { plugins: ['./src/config/releaseSettingsPlugin.js'] } },
 };

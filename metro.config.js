@@ -3,6 +3,6 @@ const { withNativeWind } = require('nativewind/metro');
 
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: './global.css',
-  // NativeWind defaults to 14; 16 makes one spacing unit 4 points.
+  // NativeWind defaults to 14; the type scale is designed for 16.
   inlineRem: 16,
 });

@@ -3,6 +3,8 @@ import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 import { fontFamilies, palettes, type Palette } from './src/shared/theme/tokens';
 
+const SPACING_STEPS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 10, 11, 12, 13, 14, 15, 16];
+
 function toCssVariables(palette: Palette): Record<string, string> {
   return Object.fromEntries(
     Object.entries(palette).map(([token, color]) => [`--color-${token}`, color]),
@@ -20,6 +22,11 @@ export default {
       ),
     },
     fontFamily: fontFamilies,
+    spacing: Object.fromEntries(SPACING_STEPS.map(step => [step, `${step * 4}px`])),
+    extend: {
+      borderRadius: { field: '18px', card: '20px', panel: '28px' },
+      maxWidth: { content: '560px' },
+    },
   },
   plugins: [
     plugin(api =>

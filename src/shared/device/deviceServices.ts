@@ -1,5 +1,4 @@
 import type { ComponentType } from 'react';
-import type { GlanceHost } from './glanceHost';
 import type { ForegroundService, NotificationCenter } from './notifications';
 import type { KeyValueStorage, SecretStorage } from './storage';
 import type { Unsubscribe } from './unsubscribe';
@@ -57,6 +56,12 @@ export interface UncaughtErrorSource {
   onUncaughtError(listener: (error: unknown) => void): Unsubscribe;
 }
 
+export interface ScreenControl {
+  setKeepAwake(isEnabled: boolean): void;
+  /** Lowers the backlight while the app is in the foreground. `false` restores the user's level. */
+  setDimmed(isDimmed: boolean): void;
+}
+
 export interface BackgroundFetch {
   /** Runs `task` about every 15 minutes, also headless on Android. Call once, at startup. */
   registerTask(task: () => Promise<void>): void;
@@ -83,10 +88,10 @@ export interface DeviceServices {
   haptics: { playSuccess(): void };
   clipboard: { readText(): Promise<string> };
   random: { createUuid(): string };
-  screen: { setKeepAwake(isEnabled: boolean): void };
+  screen: ScreenControl;
+  screenReader: { announce(text: string): void };
   notifications: NotificationCenter;
   backgroundFetch: BackgroundFetch;
-  glances: GlanceHost;
   /** Android only. */
   foregroundService?: ForegroundService;
   /** Absent unless a build supplies a push provider. */

@@ -59,7 +59,8 @@ export function createHttpClient(baseUrl: string): RelayHttpClient {
   });
 
   return {
-    claimCode: request => parseJsonResponse(http.post('/claim', request), claimResponseSchema),
+    claimCode: (request, signal) =>
+      parseJsonResponse(http.post('/claim', request, { signal }), claimResponseSchema),
     refreshToken: (request, channelToken) =>
       parseJsonResponse(
         http.post('/token/refresh', request, createAuthConfig(channelToken)),

@@ -23,6 +23,7 @@ export type RelayResult<Value> = { ok: true; value: Value } | { ok: false; code:
 export interface RelayHttpClient {
   claimCode(
     request: ClaimRequest,
+    signal: AbortSignal,
   ): Promise<RelayResult<ChannelTokenResponse | ClaimPendingResponse>>;
   refreshToken(
     request: TokenRefreshRequest,

@@ -1,0 +1,94 @@
+import { MAX_FOLLOWS_PER_DEVICE } from '@doorlight/protocol';
+import { ConnectionBanner, usePresenceService, type Person } from '@features/presence';
+import { AppText } from '@shared/components/AppText';
+import { Banner } from '@shared/components/Banner';
+import { IconButton } from '@shared/components/IconButton';
+import { usePalette } from '@shared/theme/usePalette';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useStableOrder } from '../hooks/useStableOrder';
+import { summarizePeople } from '../services/summary';
+import { AddPersonButton } from './AddPersonButton';
+import { PersonRow } from './PersonRow';
+
+export interface PeopleListProps {
+  people: Person[];
+  selectedFollowId: string | undefined;
+  onSelect: (followId: string) => void;
+  onRemove: (followId: string) => void;
+  onAdd: () => void;
+}
+
+export function PeopleList(props: PeopleListProps): ReactElement {
+  const { people, selectedFollowId, onSelect, onRemove, onAdd } = props;
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const presence = usePresenceService();
+  const [orderedPeople, setInteraction] = useStableOrder(people);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isAtLimit = people.length >= MAX_FOLLOWS_PER_DEVICE;
+
+  async function refreshStatuses(): Promise<void> {
+    setIsRefreshing(true);
+    await presence.fetchStatuses();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <View className="flex-1">
+      <ScrollView
+        testID="people-list"
+        contentContainerClassName="gap-3 px-5 pb-[104px]"
+        onTouchStart={() => setInteraction('touch', true)}
+        onTouchEnd={event => setInteraction('touch', event.nativeEvent.touches.length > 0)}
+        onTouchCancel={() => setInteraction('touch', false)}
+        onScrollBeginDrag={() => setInteraction('scroll', true)}
+        onScrollEndDrag={() => setInteraction('scroll', false)}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={() => void refreshStatuses()}
+            tintColor={palette.brand}
+            colors={[palette.brand]}
+            progressBackgroundColor={palette.raised}
+          />
+        }
+      >
+        <View className="-mr-3 min-h-12 flex-row items-center gap-1">
+          <View className="flex-1">
+            <ConnectionBanner hasPeople>
+              <AppText role="heading" variant="headline">
+                {summarizePeople(people, t)}
+              </AppText>
+            </ConnectionBanner>
+          </View>
+          <IconButton
+            icon="refresh"
+            label={t('actions.refresh')}
+            onPress={() => void refreshStatuses()}
+          />
+        </View>
+        {isAtLimit && (
+          <Banner
+            tone="info"
+            icon="info"
+            message={t('home.limit', { max: MAX_FOLLOWS_PER_DEVICE })}
+          />
+        )}
+        {orderedPeople.map((person, index) => (
+          <PersonRow
+            key={person.followId}
+            person={person}
+            index={index}
+            isSelected={person.followId === selectedFollowId}
+            onSelect={onSelect}
+            onRemove={onRemove}
+            setInteraction={setInteraction}
+          />
+        ))}
+      </ScrollView>
+      <AddPersonButton isDisabled={isAtLimit} onPress={onAdd} />
+    </View>
+  );
+}

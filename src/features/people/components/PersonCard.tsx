@@ -1,0 +1,77 @@
+import {
+  getStatusAppearance,
+  hasEnded,
+  Lamp,
+  useStatusText,
+  type Person,
+} from '@features/presence';
+import { AppText } from '@shared/components/AppText';
+import { Icon } from '@shared/components/Icon';
+import { PillButton } from '@shared/components/PillButton';
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+interface PersonCardProps {
+  person: Person;
+  isSelected: boolean;
+  onPress: () => void;
+  onPressedChange: (isPressed: boolean) => void;
+  onRemove: () => void;
+}
+
+export function PersonCard(props: PersonCardProps): ReactElement {
+  const { person, isSelected, onPress, onPressedChange, onRemove } = props;
+  const { t } = useTranslation();
+  const { label, timing, sentence } = useStatusText(person);
+  const isEnded = hasEnded(person.status);
+
+  return (
+    <View
+      className={clsx(
+        'flex-row flex-wrap items-center justify-end rounded-card border-2 bg-card',
+        isSelected ? 'border-brand' : 'border-card',
+      )}
+    >
+      <Pressable
+        testID="person-row"
+        role="button"
+        aria-label={sentence}
+        accessibilityActions={[{ name: 'remove', label: t('actions.remove') }]}
+        onAccessibilityAction={onRemove}
+        onPress={onPress}
+        onPressIn={() => onPressedChange(true)}
+        onPressOut={() => onPressedChange(false)}
+        className="min-w-[200px] flex-1 flex-row items-center gap-4 py-[14px] pl-3 pr-2 active:opacity-75"
+      >
+        <Lamp status={person.status} isConfirmed={person.isConfirmed} size={52} />
+        <View className="flex-1">
+          <AppText variant="name" color={isEnded ? 'offline' : 'text'}>
+            {person.displayName}
+          </AppText>
+          <AppText variant="caption" color="quiet">
+            <AppText
+              variant={isEnded ? 'caption' : 'captionStrong'}
+              color={getStatusAppearance(person).color}
+            >
+              {label}
+            </AppText>
+            {timing && ` · ${timing}`}
+          </AppText>
+        </View>
+        {!isEnded && <Icon name="chevron-right" color="quiet" />}
+      </Pressable>
+      {isEnded && (
+        <PillButton
+          variant="secondary"
+          size="compact"
+          label={t('actions.remove')}
+          accessibilityLabel={t('remove.label', { name: person.displayName })}
+          onPress={onRemove}
+          className="my-3 mr-3"
+        />
+      )}
+    </View>
+  );
+}

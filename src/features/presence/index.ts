@@ -1,0 +1,17 @@
+export { ConnectionBanner } from './components/ConnectionBanner';
+export { Lamp } from './components/Lamp';
+export {
+  PresenceServiceContext,
+  useConnectionState,
+  usePeople,
+  usePresenceService,
+} from './hooks/usePresence';
+export { useStatusText } from './hooks/useStatusText';
+export {
+  startPresenceService,
+  type KnownStatus,
+  type PresenceService,
+} from './services/presenceService';
+export { getStatusAppearance, type StatusAppearance } from './services/statusAppearance';
+export { describeStatus } from './services/statusText';
+export { hasEnded, isOnCall, RANK_BY_STATUS, type Person, type PersonStatus } from './store/person';

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { AppText } from './AppText';
+
+export function SectionHeading({ children }: { children: string }): ReactElement {
+  return (
+    <AppText role="heading" variant="overline" color="quiet" className="mt-3">
+      {children}
+    </AppText>
+  );
+}

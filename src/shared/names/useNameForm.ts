@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { createServiceContext } from '../state/createServiceContext';
+import { displayNameSchema, type NameError } from './displayName';
+
+const nameFormSchema = z.object({ displayName: displayNameSchema });
+
+/** Unsaved text by form key, so that leaving a screen does not lose what was typed. */
+export type NameDrafts = Map<string, string>;
+
+export const [NameDraftsContext, useNameDrafts] =
+  createServiceContext<NameDrafts>('NameDraftsContext');
+
+export interface NameForm {
+  text: string;
+  error: NameError | undefined;
+  isValid: boolean;
+  changeText(text: string): void;
+  /** Calls `onValid` with the normalized name, or shows the validation error. */
+  submitName(onValid: (displayName: string) => void): void;
+  discardDraft(): void;
+}
+
+export function useNameForm(draftKey: string, initialName: string): NameForm {
+  const drafts = useNameDrafts();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(nameFormSchema),
+    mode: 'onChange',
+    defaultValues: { displayName: drafts.get(draftKey) ?? initialName },
+  });
+  const { field, fieldState, formState } = useController({ control, name: 'displayName' });
+
+  return {
+    text: field.value,
+    error: fieldState.error?.message as NameError | undefined,
+    isValid: formState.isValid,
+    changeText(text) {
+      drafts.set(draftKey, text);
+      field.onChange(text);
+    },
+    submitName: onValid => void handleSubmit(({ displayName }) => onValid(displayName))(),
+    discardDraft: () => void drafts.delete(draftKey),
+  };
+}
