@@ -75,7 +75,7 @@ test('resolves null when no code is in view', async () => {
 test('disposes of every image', async () => {
   const camera = createCamera(720, 1280, () => WHITE);
   await decodeSnapshot(camera);
-  expect(countDisposals(camera)).toEqual([1, 1, 1]);
+  expect(countDisposals(camera)).toEqual([1, 1, 1, 1]);
 });
 
 test('disposes of every image when reading pixels fails', async () => {
@@ -83,5 +83,5 @@ test('disposes of every image when reading pixels fails', async () => {
     throw new Error('out of memory');
   });
   await expect(decodeSnapshot(camera)).rejects.toThrow('out of memory');
-  expect(countDisposals(camera)).toEqual([1, 1, 1]);
+  expect(countDisposals(camera)).toEqual([1, 1, 1, 1]);
 });

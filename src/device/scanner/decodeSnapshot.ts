@@ -9,7 +9,8 @@ const DECODE_SIZE_PX = 400;
 export async function decodeSnapshot(
   camera: Pick<CameraRef, 'takeSnapshot'>,
 ): Promise<string | null> {
-  // Cropping or resizing to the same size shares the bitmap, so none is disposed of early.
+  // Bitmaps live outside the JavaScript heap. A crop or resize that changes nothing shares its
+  // source's bitmap, so all are disposed of together at the end.
   const images: Image[] = [];
   try {
     const snapshot = await camera.takeSnapshot();
@@ -21,7 +22,10 @@ export async function decodeSnapshot(
     const cropped = await snapshot.cropAsync(left, top, left + size, top + size);
     images.push(cropped);
 
-    const resized = await cropped.resizeAsync(DECODE_SIZE_PX, DECODE_SIZE_PX);
+    // One bilinear step skips pixels. Two average out sensor noise, on which jsQR is very slow.
+    const oversampled = await cropped.resizeAsync(2 * DECODE_SIZE_PX, 2 * DECODE_SIZE_PX);
+    images.push(oversampled);
+    const resized = await oversampled.resizeAsync(DECODE_SIZE_PX, DECODE_SIZE_PX);
     images.push(resized);
 
     // An ARGB_8888 bitmap is laid out in memory as RGBA, which is the order that jsQR reads.
