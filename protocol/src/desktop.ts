@@ -4,12 +4,17 @@ import { DEFAULT_CODE_TTL_SECONDS, MAX_CODE_TTL_SECONDS } from './limits';
 import { checkDigitsSchema } from './phone';
 import { callStatusSchema, seqSchema } from './status';
 
-/** The response of `POST /shares` and the `auth` of a desktop's socket. */
+/** The response of `POST /shares`. */
 export const ownerCredentialsSchema = z.object({
   shareId: identifierSchema,
   ownerToken: tokenSchema,
 });
 export type OwnerCredentials = z.infer<typeof ownerCredentialsSchema>;
+
+/** The `auth` of a desktop's socket. As over HTTP, a missing token is `unauthorized`. */
+export const desktopAuthSchema = ownerCredentialsSchema.extend({
+  ownerToken: z.string().default(''),
+});
 
 export const reportRequestSchema = z.object({
   status: callStatusSchema,

@@ -38,7 +38,8 @@ export type DeviceRequest = z.infer<typeof deviceRequestSchema>;
 
 export const followCredentialsSchema = z.object({
   shareId: identifierSchema,
-  channelToken: tokenSchema,
+  /** Any string: a malformed token is revoked on its own and does not fail the other follows. */
+  channelToken: z.string(),
 });
 export type FollowCredentials = z.infer<typeof followCredentialsSchema>;
 

@@ -20,6 +20,7 @@ export function enforceConnectionLimits(
   function destroyConnection(reason: 'flood' | 'slow_reader'): void {
     if (connection.destroyed) return;
     context.metrics.droppedConnections.inc({ reason });
+    context.logger.warn('Connection dropped', { reason });
     connection.destroy();
   }
 

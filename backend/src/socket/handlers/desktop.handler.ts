@@ -1,5 +1,5 @@
 import {
-  ownerCredentialsSchema,
+  desktopAuthSchema,
   reportRequestSchema,
   type DesktopToRelayEvents,
   type RelayToDesktopEvents,
@@ -43,7 +43,7 @@ export function registerDesktopHandlers(
 
   namespace.use(
     createHandshakeMiddleware<DesktopSocket>(context, async (socket, auth, accept) => {
-      const credentials = parseInput(ownerCredentialsSchema, auth, 'auth');
+      const credentials = parseInput(desktopAuthSchema, auth, 'auth');
       socket.data = await shares.authenticateOwner(credentials);
       accept();
     }),
