@@ -29,7 +29,7 @@ export const HomeHeader = memo(function HomeHeader(props: { hasPeople: boolean }
       <View className="flex-row">
         {props.hasPeople && (
           <IconButton
-            icon="fit-screen"
+            icon="signpost"
             label={t('doorSign.title')}
             onPress={() => navigation.navigate('DoorSignSetup')}
           />

@@ -35,7 +35,7 @@ export function DoorSignSetupScreen({ navigation }: ScreenProps<'DoorSignSetup'>
       title={t('doorSign.title')}
       footer={
         <PillButton
-          icon="fit-screen"
+          icon="signpost"
           label={t('doorSign.start')}
           isDisabled={followIds.length === 0}
           onPress={startSign}

@@ -37,7 +37,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 
       <SectionHeading>{t('settings.display')}</SectionHeading>
       <LinkRow
-        icon="fit-screen"
+        icon="signpost"
         label={t('doorSign.title')}
         onPress={() => navigation.navigate('DoorSignSetup')}
       />
