@@ -1,6 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, NativeModules, Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { getLocales } from 'react-native-localize';
 import { version } from '../../package.json';
@@ -71,4 +71,16 @@ test.each([
   createDeviceServices().screen.setKeepAwake(isEnabled);
   expect(expectedCall).toHaveBeenCalled();
   expect(oppositeCall).not.toHaveBeenCalled();
+});
+
+test.each([true, false])('passes setDimmed(%s) to the backlight module', isDimmed => {
+  NativeModules.DoorlightBacklight = { setDimmed: jest.fn() };
+  createDeviceServices().screen.setDimmed(isDimmed);
+  expect(NativeModules.DoorlightBacklight.setDimmed).toHaveBeenCalledWith(isDimmed);
+});
+
+test('queues screen reader announcements', () => {
+  createDeviceServices().screenReader.announce('Kitchen is free');
+  const { announceForAccessibilityWithOptions: announce } = AccessibilityInfo;
+  expect(announce).toHaveBeenCalledWith('Kitchen is free', { queue: true });
 });

@@ -14,13 +14,14 @@ import { random } from './random';
 import { MetadataQrScanner } from './scanner/MetadataQrScanner';
 import { SnapshotQrScanner } from './scanner/SnapshotQrScanner';
 import { screen } from './screen';
+import { screenReader } from './screenReader';
 import { secrets } from './secrets';
 import { createStorage } from './storage';
 import { readSystemInfo } from './system';
 import { createUncaughtErrorSource } from './uncaughtErrors';
 
 /** Call once, while the bundle loads: it registers handlers that headless starts depend on. */
-export function createDeviceServices(): Omit<DeviceServices, 'glances'> {
+export function createDeviceServices(): DeviceServices {
   const isAndroid = Platform.OS === 'android';
   return {
     storage: createStorage(),
@@ -37,6 +38,7 @@ export function createDeviceServices(): Omit<DeviceServices, 'glances'> {
     clipboard,
     random,
     screen,
+    screenReader,
     notifications: createNotificationCenter(),
     backgroundFetch,
     foregroundService: isAndroid ? createForegroundService() : undefined,
