@@ -1,4 +1,6 @@
 import type { DeviceServices, SystemInfo } from '@shared/device/deviceServices';
+import type { GlanceDocument } from '@shared/device/glanceDocument';
+import type { WidgetEvent, WidgetSetupProps } from '@shared/device/glanceHost';
 import type { LocalNotification, NotificationContent } from '@shared/device/notifications';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { version as appVersion } from '../../package.json';
@@ -17,6 +19,9 @@ export interface SystemState {
   lastAnnouncement: string;
   isKeptAwake: boolean;
   isDimmed: boolean;
+  glanceDocument: GlanceDocument | null;
+  publicationCount: number;
+  widgetInSetup: Omit<WidgetSetupProps, 'onClose'> | null;
 }
 
 /** What a user or the operating system does to a phone. */
@@ -26,6 +31,7 @@ export interface SystemControls {
   pressNotification(id: string): Promise<void>;
   runBackgroundFetch(): Promise<void>;
   sendSilentPush(): Promise<void>;
+  sendWidgetEvent(event: WidgetEvent): Promise<void>;
   countListeners(): number;
 }
 
@@ -59,6 +65,9 @@ const DEFAULT_STATE: SystemState = {
   lastAnnouncement: '',
   isKeptAwake: false,
   isDimmed: false,
+  glanceDocument: null,
+  publicationCount: 0,
+  widgetInSetup: null,
 };
 
 /** An in-memory operating system. The workbench, the browser tests and Jest all drive it. */
@@ -75,6 +84,7 @@ export function createSimulatedSystem(options: SystemOptions): {
     notificationPress: createEmitter<string>(),
     backgroundFetch: createEmitter(),
     silentPush: createEmitter(),
+    widget: createEmitter<WidgetEvent>(),
   };
 
   state.subscribe(({ isLocked, hasNetwork }, previous) => {
@@ -93,6 +103,7 @@ export function createSimulatedSystem(options: SystemOptions): {
       openUrl: events.link.emit,
       runBackgroundFetch: events.backgroundFetch.emit,
       sendSilentPush: events.silentPush.emit,
+      sendWidgetEvent: events.widget.emit,
       async pressNotification(id) {
         const pressed = getState().notifications.find(notification => notification.id === id);
         if (!pressed) throw new Error(`No notification has id "${id}".`);
@@ -145,6 +156,11 @@ export function createSimulatedSystem(options: SystemOptions): {
             }
           : undefined,
       backgroundFetch: { registerTask: events.backgroundFetch.addListener },
+      glances: {
+        publishDocument: async glanceDocument =>
+          setState({ glanceDocument, publicationCount: getState().publicationCount + 1 }),
+        registerEventHandler: events.widget.addListener,
+      },
       push: {
         register: async () => options.pushToken,
         onSilentPush: events.silentPush.addListener,

@@ -40,7 +40,8 @@ export function createViteConfig(
   relayUrl?: string,
 ): InlineConfig {
   const define = { __DEV__: String(mode === 'development'), global: 'globalThis' };
-  const moduleTypes = { '.js': 'jsx' } as const;
+  // The widget library imports TurboModuleRegistry, which react-native-web lacks, for Android only.
+  const moduleOptions = { moduleTypes: { '.js': 'jsx' }, shimMissingExports: true } as const;
 
   return {
     configFile: false,
@@ -63,7 +64,7 @@ export function createViteConfig(
     optimizeDeps: {
       include: ['nativewind/jsx-dev-runtime'],
       rolldownOptions: {
-        moduleTypes,
+        ...moduleOptions,
         plugins: [workletsPlugin],
         resolve: { extensions: EXTENSIONS },
         transform: { define },
@@ -71,7 +72,7 @@ export function createViteConfig(
     },
     build: {
       rolldownOptions: {
-        moduleTypes,
+        ...moduleOptions,
         input: ['index.html', 'phone.html'].map(page => path.join(DEV_DIRECTORY, page)),
       },
     },

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { DesktopPanel } from '../desktop/DesktopPanel';
 import { addDesktop, useDesktopStore } from '../desktop/desktopStore';
+import { Gallery } from '../gallery/Gallery';
 import type { SystemControls } from '../phone/simulatedSystem';
 import { PhoneFrame } from './PhoneFrame';
 import { PhonePanel } from './PhonePanel';
@@ -9,7 +10,7 @@ export function Workbench(): ReactElement {
   const { desktops } = useDesktopStore();
   const [phone, setPhone] = useState<SystemControls>();
 
-  function sendCode(url: string): void {
+  function openUrl(url: string): void {
     phone?.state.setState({ isLocked: false });
     void phone?.openUrl(url);
   }
@@ -42,7 +43,7 @@ export function Workbench(): ReactElement {
             <DesktopPanel
               key={desktop.credentials.shareId}
               desktop={desktop}
-              onSendCode={sendCode}
+              onSendCode={openUrl}
             />
           ))}
           <button onClick={() => void addDesktop()}>Add a desktop</button>
@@ -52,6 +53,7 @@ export function Workbench(): ReactElement {
           {phone && <PhonePanel phone={phone} />}
         </div>
       </div>
+      {phone && <Gallery phone={phone} onOpenUrl={openUrl} />}
     </main>
   );
 }

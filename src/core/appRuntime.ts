@@ -1,5 +1,6 @@
 import { startAlertService, type AlertService } from '@features/alerts';
 import { createFollowService, type FollowService } from '@features/follows';
+import { startGlanceService, type GlanceService } from '@features/glances';
 import { createPairingService, type PairingService } from '@features/pairing';
 import { createDoorSignStore, startStatusAnnouncer, type DoorSignStore } from '@features/people';
 import { startPresenceService, type PresenceService } from '@features/presence';
@@ -24,6 +25,7 @@ export interface AppRuntime {
   presence: PresenceService;
   pairing: PairingService;
   alerts: AlertService;
+  glances: GlanceService;
   doorSign: DoorSignStore;
   toasts: ToastService;
   nameDrafts: NameDrafts;
@@ -54,6 +56,7 @@ export function startAppRuntime(dependencies: AppDependencies): AppRuntime {
       { follows, presence, preferences, t },
       runBackgroundRefresh,
     ),
+    glances: startGlanceService(dependencies, { follows, presence, i18n }, runBackgroundRefresh),
     doorSign: createDoorSignStore(device.storage),
     toasts: createToastService(dependencies),
     nameDrafts: new Map(),

@@ -6,9 +6,9 @@ const BACKGROUND_DEADLINE_MS = 25_000;
 
 const VERIFICATION_POLL_INTERVAL_MS = 500;
 
-async function runRefreshSteps({ follows, presence, alerts }: AppRuntime): Promise<void> {
+async function runRefreshSteps({ follows, presence, alerts, glances }: AppRuntime): Promise<void> {
   await Promise.allSettled([presence.fetchStatuses(), follows.sendQueuedUnsubscribes()]);
-  await Promise.allSettled([alerts.updateNotifications()]);
+  await Promise.allSettled([alerts.updateNotifications(), glances.publishDocument()]);
 }
 
 /**

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { GlanceHost } from './glanceHost';
 import type { ForegroundService, NotificationCenter } from './notifications';
 import type { KeyValueStorage, SecretStorage } from './storage';
 import type { Unsubscribe } from './unsubscribe';
@@ -92,6 +93,7 @@ export interface DeviceServices {
   screenReader: { announce(text: string): void };
   notifications: NotificationCenter;
   backgroundFetch: BackgroundFetch;
+  glances: GlanceHost;
   /** Android only. */
   foregroundService?: ForegroundService;
   /** Absent unless a build supplies a push provider. */
