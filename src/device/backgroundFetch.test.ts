@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import NativeBackgroundFetch from 'react-native-background-fetch';
 import { backgroundFetch } from './backgroundFetch';
 
@@ -9,7 +10,11 @@ jest.mock('react-native-background-fetch', () => ({
 
 const { configure, registerHeadlessTask, finish } = NativeBackgroundFetch;
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  AppState.currentState = 'active';
+});
 
 test('schedules a fetch that survives termination and reboot', () => {
   backgroundFetch.registerTask(jest.fn());
@@ -19,6 +24,23 @@ test('schedules a fetch that survives termination and reboot', () => {
     stopOnTerminate: false,
     startOnBoot: true,
   });
+});
+
+test('a headless Android start does not reschedule until the foreground', () => {
+  AppState.currentState = 'background';
+  backgroundFetch.registerTask(jest.fn());
+  expect(configure).not.toHaveBeenCalled();
+
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+  emitAppState('active');
+  expect(configure).toHaveBeenCalledTimes(1);
+});
+
+test('a background launch on iOS subscribes to the fetch at once', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  AppState.currentState = 'background';
+  backgroundFetch.registerTask(jest.fn());
+  expect(configure).toHaveBeenCalledTimes(1);
 });
 
 describe.each([
