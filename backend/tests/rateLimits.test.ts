@@ -130,3 +130,20 @@ test('a connection that floods the relay with unknown events is closed', async (
     'doorlight_dropped_connections_total{reason="flood"} 1',
   );
 });
+
+test('an address cannot amplify its reports through its own viewers', async () => {
+  // At this scale, one address may exchange 300 packets in 10 s.
+  const api = await relays.addRelay({ ...STRICT, TRUST_PROXY: 'loopback' });
+  const { share, follow } = await relays.api.createFollowedShare();
+  const bystander = await connectPhone(api, follow);
+  const viewers = await repeatSequentially(10, async () => {
+    const viewer = await connectWebSocket(api, { headers: { 'X-Forwarded-For': '192.0.2.1' } });
+    await viewer.joinNamespace(toDeviceCredentials([follow]));
+    return viewer;
+  });
+  await repeatSequentially(30, () => relays.api.reportStatus(share, 'audio'));
+
+  await Promise.all(viewers.map(viewer => viewer.closed));
+  const status = await bystander.waitForSeq(await relays.api.reportStatus(share, 'video'));
+  expect(status.status).toBe('video');
+});

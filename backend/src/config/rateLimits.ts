@@ -19,6 +19,8 @@ const RATE_LIMITS = {
   socketEvents: { limit: 200, windowMs: 10_000 },
   /** Per connection. A client that reaches this has ignored 800 refusals and is disconnected. */
   socketPackets: { limit: 1000, windowMs: 10_000 },
+  /** Per address, in both directions, so that its own viewers cannot amplify a flood. */
+  addressPackets: { limit: 30_000, windowMs: 10_000 },
 } satisfies Record<string, RateLimit>;
 
 const MAX_OPEN_CONNECTIONS_PER_ADDRESS = 1000;

@@ -1,20 +1,29 @@
-import type { RateLimit } from '../config/rateLimits';
+import { getRateLimit, type RateLimit, type RateLimitName } from '../config/rateLimits';
+import type { RelayContext } from '../context';
+import type { Clock } from '../utils/time';
 
-/** A fixed-window counter for one socket. It needs no timer and no key. */
+/** Counts events per key in fixed windows. A key uses no memory after its window has ended. */
 export class RateCounter {
+  readonly rateLimit: RateLimit;
+  private readonly clock: Clock;
+  private readonly countsByKey = new Map<string, number>();
   private windowStartMs = -Infinity;
-  private count = 0;
 
-  constructor(private readonly rateLimit: RateLimit) {}
+  constructor({ clock, settings }: RelayContext, name: RateLimitName) {
+    this.clock = clock;
+    this.rateLimit = getRateLimit(name, settings.RATE_LIMIT_SCALE);
+  }
 
   /** Counts one event and returns whether it is within the limit. */
-  tryConsume(nowMs: number): boolean {
+  tryConsume(key: string): boolean {
+    const nowMs = this.clock.now();
     // The absolute value starts a new window when the clock is set back, too.
     if (Math.abs(nowMs - this.windowStartMs) >= this.rateLimit.windowMs) {
       this.windowStartMs = nowMs;
-      this.count = 0;
+      this.countsByKey.clear();
     }
-    this.count += 1;
-    return this.count <= this.rateLimit.limit;
+    const count = (this.countsByKey.get(key) ?? 0) + 1;
+    this.countsByKey.set(key, count);
+    return count <= this.rateLimit.limit;
   }
 }

@@ -1,9 +1,8 @@
-import type { ErrorResponse } from '@doorlight/protocol';
 import type { ExtendedError, Socket } from 'socket.io';
 import type { RelayContext } from '../context';
 import { recordRefusal } from '../monitoring/recordRefusal';
 import { RelayError } from '../utils/relayError';
-import type { RateCounter } from './rateCounter';
+import { RateCounter } from './rateCounter';
 
 /** A client can send any arguments, so the relay's listeners cannot use the protocol's types. */
 export type UnvalidatedEvents<Events> = Record<keyof Events, (...args: unknown[]) => void>;
@@ -40,20 +39,25 @@ export function createHandshakeMiddleware<ClientSocket extends Socket>(
   };
 }
 
-/** Handles one rate-limited event, and acknowledges it if the client asked for that. */
-export async function handleEvent<Ack>(
+/**
+ * Builds one event listener for all sockets of a namespace. It rate-limits each socket, and
+ * acknowledges with the handler's result or `{code, message}` if the client asked for that.
+ */
+export function createEventListener<ClientSocket extends Socket>(
   context: RelayContext,
-  eventCounter: RateCounter,
-  args: unknown[],
-  handlePayload: (payload: unknown) => Promise<Ack>,
-): Promise<void> {
-  let ack: Ack | ErrorResponse;
-  try {
-    if (!eventCounter.tryConsume(context.clock.now())) throw new RelayError('rate_limited');
-    ack = await handlePayload(args[0]);
-  } catch (error) {
-    ack = recordRefusal(context, error).toResponse();
-  }
-  const acknowledge = args.at(-1);
-  if (typeof acknowledge === 'function') acknowledge(ack);
+  handlePayload: (socket: ClientSocket, payload: unknown) => Promise<object>,
+): (this: ClientSocket, ...args: unknown[]) => Promise<void> {
+  const events = new RateCounter(context, 'socketEvents');
+
+  return async function handleEvent(...args) {
+    let ack: object;
+    try {
+      if (!events.tryConsume(this.id)) throw new RelayError('rate_limited');
+      ack = await handlePayload(this, args[0]);
+    } catch (error) {
+      ack = recordRefusal(context, error).toResponse();
+    }
+    const acknowledge = args.at(-1);
+    if (typeof acknowledge === 'function') acknowledge(ack);
+  };
 }

@@ -7,10 +7,9 @@ import {
 } from '@doorlight/protocol';
 import { Server as Engine, type Socket as EngineSocket } from 'engine.io';
 import { Server } from 'socket.io';
-import { getRateLimit } from '../config/rateLimits';
 import type { RelayContext } from '../context';
 import type { Services } from '../services';
-import { enforceConnectionLimits } from './connectionLimits';
+import { createConnectionLimiter } from './connectionLimits';
 import { registerDesktopHandlers } from './handlers/desktop.handler';
 import { registerPhoneHandlers } from './handlers/phone.handler';
 import { UpgradeGate } from './upgradeGate';
@@ -31,11 +30,11 @@ export function attachSocketServer(
     pingTimeout: SOCKET_PING_TIMEOUT_MS,
     maxHttpBufferSize: MAX_BODY_BYTES,
   });
-  const packetLimit = getRateLimit('socketPackets', context.settings.RATE_LIMIT_SCALE);
+  engine.on('connection', createConnectionLimiter(context));
   engine.on('connection', (engineSocket: EngineSocket) => {
-    enforceConnectionLimits(context, packetLimit, engineSocket);
-    // Frees the upgrade request, as https://socket.io/docs/v4/memory-usage/ advises.
-    Object.assign(engineSocket, { request: null });
+    // Engine.IO retains the upgrade request for as long as the connection is open.
+    engineSocket.request.headers = {};
+    engineSocket.request.rawHeaders = [];
   });
 
   const io = new Server({ serveClient: false, connectTimeout: HANDSHAKE_TIMEOUT_MS }).bind(engine);
@@ -43,14 +42,14 @@ export function attachSocketServer(
   registerDesktopHandlers(io.of(DESKTOP_NAMESPACE), context, services);
 
   const gate = new UpgradeGate(context);
-  httpServer.on('upgrade', async (request, connection, head) => {
-    if (await gate.admitConnection(request, connection)) {
+  httpServer.on('upgrade', (request, connection, head) => {
+    if (gate.admitConnection(request, connection)) {
       engine.handleUpgrade(request, connection, head);
     }
   });
 
   return () => {
     engine.close();
-    gate.close();
+    gate.destroyConnections();
   };
 }

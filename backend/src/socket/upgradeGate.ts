@@ -1,13 +1,13 @@
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
-import { MemoryStore, type Options } from 'express-rate-limit';
-import { getOpenConnectionLimit, getRateLimit, type RateLimit } from '../config/rateLimits';
+import { getOpenConnectionLimit } from '../config/rateLimits';
 import type { RelayContext } from '../context';
 import { createClientKeyResolver } from '../middlewares/rateLimit';
 import { recordRefusal } from '../monitoring/recordRefusal';
 import { refuseConnection } from '../utils/httpServer';
 import { MultiMap } from '../utils/multiMap';
 import { RelayError } from '../utils/relayError';
+import { RateCounter } from './rateCounter';
 
 const SOCKET_PATH = '/socket.io/';
 
@@ -23,31 +23,28 @@ function validateUrl(url: string): void {
 
 /** Validates and rate-limits WebSocket upgrades, and tracks the admitted connections. */
 export class UpgradeGate {
-  private readonly attemptStore = new MemoryStore();
   private readonly connectionsByClientKey = new MultiMap<string, Duplex>();
   private readonly getClientKey: (request: IncomingMessage) => string;
-  private readonly attemptLimit: RateLimit;
+  private readonly attempts: RateCounter;
   private readonly openConnectionLimit: number;
 
   constructor(private readonly context: RelayContext) {
     const { settings } = context;
     this.getClientKey = createClientKeyResolver(settings);
-    this.attemptLimit = getRateLimit('connections', settings.RATE_LIMIT_SCALE);
+    this.attempts = new RateCounter(context, 'connections');
     this.openConnectionLimit = getOpenConnectionLimit(settings.RATE_LIMIT_SCALE);
-    this.attemptStore.init({ windowMs: this.attemptLimit.windowMs } as Options);
   }
 
-  /** Resolves to false after it has sent a refusal. */
-  async admitConnection(request: IncomingMessage, connection: Duplex): Promise<boolean> {
+  /** Returns false after it has sent a refusal. */
+  admitConnection(request: IncomingMessage, connection: Duplex): boolean {
     const clientKey = this.getClientKey(request);
-    const { totalHits } = await this.attemptStore.increment(clientKey);
     const openCount = this.connectionsByClientKey.get(clientKey).size;
-    const isLimited = totalHits > this.attemptLimit.limit || openCount >= this.openConnectionLimit;
+    const isLimited = !this.attempts.tryConsume(clientKey) || openCount >= this.openConnectionLimit;
     try {
       if (isLimited) throw new RelayError('rate_limited');
       validateUrl(request.url ?? '');
     } catch (error) {
-      const retryAfterSeconds = isLimited ? this.attemptLimit.windowMs / 1000 : undefined;
+      const retryAfterSeconds = isLimited ? this.attempts.rateLimit.windowMs / 1000 : undefined;
       refuseConnection(connection, recordRefusal(this.context, error), retryAfterSeconds);
       return false;
     }
@@ -55,9 +52,7 @@ export class UpgradeGate {
     return true;
   }
 
-  /** Destroys every connection that is still open. */
-  close(): void {
-    this.attemptStore.shutdown();
+  destroyConnections(): void {
     for (const connection of this.connectionsByClientKey.values()) connection.destroy();
   }
 

@@ -100,7 +100,8 @@ export class ReportService {
 
   private completeWrite(write: ReportWrite, seqByJob: Map<ReportJob, number>): void {
     for (const { job, seq } of write.results) {
-      job.session.share = write.share;
+      // In place, because a replacement would outlive the young generation and burden the GC.
+      Object.assign(job.session.share, write.share);
       seqByJob.set(job, seq);
     }
     if (write.events.some(event => event.type === 'change')) {

@@ -5,17 +5,15 @@ import {
   type RelayToDesktopEvents,
 } from '@doorlight/protocol';
 import type { DefaultEventsMap, Namespace, Socket } from 'socket.io';
-import { getRateLimit } from '../../config/rateLimits';
 import type { RelayContext } from '../../context';
 import type { OwnerSession } from '../../modules/shares/shares.service';
 import { recordRefusal } from '../../monitoring/recordRefusal';
 import type { Services } from '../../services';
 import { MultiMap } from '../../utils/multiMap';
 import { parseInput } from '../../utils/parseInput';
-import { RateCounter } from '../rateCounter';
 import {
   createHandshakeMiddleware,
-  handleEvent,
+  createEventListener,
   type UnvalidatedEvents,
 } from '../socket.middleware';
 
@@ -27,9 +25,8 @@ export function registerDesktopHandlers(
   context: RelayContext,
   { follows, reports, shares }: Services,
 ): void {
-  const { feed, settings } = context;
+  const { feed } = context;
   const socketsByShareId = new MultiMap<string, DesktopSocket>();
-  const eventLimit = getRateLimit('socketEvents', settings.RATE_LIMIT_SCALE);
 
   async function sendViewers(socket: DesktopSocket): Promise<void> {
     try {
@@ -49,15 +46,14 @@ export function registerDesktopHandlers(
     }),
   );
 
+  const handleReport = createEventListener<DesktopSocket>(context, (socket, payload) =>
+    reports.submitReport(socket.data, parseInput(reportRequestSchema, payload, 'payload')),
+  );
+
   namespace.on('connection', socket => {
     const shareId = socket.data.share.id;
-    const eventCounter = new RateCounter(eventLimit);
     socketsByShareId.add(shareId, socket);
-    socket.on('report', (...args) =>
-      handleEvent(context, eventCounter, args, payload =>
-        reports.submitReport(socket.data, parseInput(reportRequestSchema, payload, 'payload')),
-      ),
-    );
+    socket.on('report', handleReport);
     socket.on('disconnect', () => socketsByShareId.delete(shareId, socket));
     void sendViewers(socket);
   });

@@ -1,11 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { deviceCredentialsSchema, followCredentialsSchema } from '@doorlight/protocol';
-import { getRateLimit } from '../../config/rateLimits';
 import type { RelayContext } from '../../context';
 import type { Services } from '../../services';
 import { parseInput } from '../../utils/parseInput';
-import { RateCounter } from '../rateCounter';
-import { createHandshakeMiddleware, handleEvent } from '../socket.middleware';
+import { createHandshakeMiddleware, createEventListener } from '../socket.middleware';
 import { SubscriptionRegistry, type PhoneNamespace, type PhoneSocket } from '../subscriptions';
 
 export function registerPhoneHandlers(
@@ -13,9 +11,8 @@ export function registerPhoneHandlers(
   context: RelayContext,
   { tokens }: Services,
 ): void {
-  const { feed, metrics, settings } = context;
+  const { feed, metrics } = context;
   const registry = new SubscriptionRegistry(context, tokens);
-  const eventLimit = getRateLimit('socketEvents', settings.RATE_LIMIT_SCALE);
 
   namespace.use(
     createHandshakeMiddleware<PhoneSocket>(context, async (socket, auth, accept) => {
@@ -29,15 +26,14 @@ export function registerPhoneHandlers(
     }),
   );
 
+  const handleSubscribe = createEventListener<PhoneSocket>(context, async (socket, payload) => {
+    const follow = parseInput(followCredentialsSchema, payload, 'payload');
+    await registry.subscribe(socket, { deviceId: socket.data.deviceId, follows: [follow] });
+    return {};
+  });
+
   namespace.on('connection', socket => {
-    const eventCounter = new RateCounter(eventLimit);
-    socket.on('subscribe', (...args) =>
-      handleEvent(context, eventCounter, args, async payload => {
-        const follow = parseInput(followCredentialsSchema, payload, 'payload');
-        await registry.subscribe(socket, { deviceId: socket.data.deviceId, follows: [follow] });
-        return {};
-      }),
-    );
+    socket.on('subscribe', handleSubscribe);
     socket.on('disconnect', () => registry.removeSocket(socket));
   });
 
