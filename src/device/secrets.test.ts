@@ -57,6 +57,21 @@ test('writes an item that is readable while locked and bound to the device', asy
   });
 });
 
+test('a replacement that is interrupted after its deletion loses no value', async () => {
+  const items = new Map([['key', 'old token']]);
+  nativeKeychain.getGenericPasswordForOptions.mockImplementation(
+    async ({ service }) => items.has(service) && { password: items.get(service) },
+  );
+  nativeKeychain.setGenericPasswordForOptions.mockImplementation(async ({ service }, _, value) => {
+    items.delete(service);
+    if (service === 'key') throw new Error('Interrupted');
+    return items.set(service, value);
+  });
+
+  await expect(secrets.writeSecret('key', 'new token')).rejects.toThrow('Interrupted');
+  expect(await secrets.readSecret('key')).toBe('new token');
+});
+
 test('a write that stores nothing rejects', async () => {
   nativeKeychain.setGenericPasswordForOptions.mockResolvedValue(false);
   await expect(secrets.writeSecret('key', 'token')).rejects.toThrow('did not store');

@@ -18,28 +18,45 @@ function isKeyLostError(error: unknown): boolean {
   return isInvalidated || error.message.includes('Authentication tag verification failed');
 }
 
+async function readItem(service: string): Promise<string | null> {
+  try {
+    const credentials = await getGenericPassword({ service });
+    return credentials ? credentials.password : null;
+  } catch (error) {
+    if (isKeyLostError(error)) return null;
+    throw error;
+  }
+}
+
 // No `accessGroup` is passed, because its team prefix is known only when signing. iOS defaults to
 // the first entry of the keychain-access-groups entitlement, which is the shared group.
+async function writeItem(service: string, value: string): Promise<void> {
+  const result = await setGenericPassword(ACCOUNT_NAME, value, {
+    service,
+    // Background refresh reads tokens while the device is locked.
+    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+  });
+  if (!result) throw new Error('setGenericPassword did not store the item');
+}
+
+/**
+ * On iOS the library replaces an item by deleting it first. A staged copy preserves the value if
+ * the process ends in between.
+ */
+function getStagingKey(key: string): string {
+  return `${key}.staged`;
+}
+
 export const secrets: SecretStorage = {
-  async readSecret(key) {
-    try {
-      const credentials = await getGenericPassword({ service: key });
-      return credentials ? credentials.password : null;
-    } catch (error) {
-      if (isKeyLostError(error)) return null;
-      throw error;
-    }
-  },
+  readSecret: async key => (await readItem(key)) ?? readItem(getStagingKey(key)),
   async writeSecret(key, value) {
-    const result = await setGenericPassword(ACCOUNT_NAME, value, {
-      service: key,
-      // Background refresh reads tokens while the device is locked.
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-    });
-    if (!result) throw new Error('setGenericPassword did not store the item');
+    await writeItem(getStagingKey(key), value);
+    await writeItem(key, value);
+    await resetGenericPassword({ service: getStagingKey(key) });
   },
   async deleteSecret(key) {
+    await resetGenericPassword({ service: getStagingKey(key) });
     await resetGenericPassword({ service: key });
   },
 };
