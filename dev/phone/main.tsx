@@ -1,7 +1,7 @@
 import { startAppRuntime } from '@core/appRuntime';
-import { DoorlightApp } from '@core/DoorlightApp';
 import { createRelayClient } from '@shared/relay/createRelayClient';
 import { systemClock } from '@shared/time/clock';
+import { PhoneRoot } from '../gallery/PhoneRoot';
 import { renderPage } from '../renderPage';
 import { createBrowserDevice } from './browserDevice';
 
@@ -12,6 +12,13 @@ const runtime = startAppRuntime({
   clock: systemClock,
 });
 
+// Reanimated leaves a finished layout animation on its element, and the browser replays it when
+// React moves the element.
+document.addEventListener('animationend', ({ animationName, target }) => {
+  if (animationName.startsWith('REA') && target instanceof HTMLElement)
+    target.style.animationName = '';
+});
+
 window.phoneControls = controls;
 document.documentElement.lang = runtime.i18n.language;
-renderPage(<DoorlightApp runtime={runtime} />);
+renderPage(<PhoneRoot runtime={runtime} controls={controls} />);

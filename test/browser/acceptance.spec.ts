@@ -141,12 +141,9 @@ test.describe('with "Kitchen" followed', () => {
 
   test('10. Remove: confirming brings back the empty state and unsubscribes', async ({
     phone,
-    page,
     desktop,
   }) => {
-    await phone.getRow('Kitchen').click();
-    await phone.getButton('Remove').click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+    await phone.removePerson('Kitchen');
 
     await expect(phone.getText('Know before you knock')).toBeVisible();
     await expect.poll(desktop.listViewers).toEqual([]);

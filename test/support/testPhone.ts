@@ -42,6 +42,11 @@ export class TestPhone extends TestDevice {
     return `${person.status}-${getStatusAppearance(person).variant}`;
   }
 
+  getAlerts() {
+    const { notifications, soundCount } = this.getSystemState();
+    return { titles: notifications.map(notification => notification.title), soundCount };
+  }
+
   getSentence(name: string) {
     const { dependencies, i18n } = this.runtime;
     return describeStatus(this.getPerson(name), dependencies.clock.getWallTime(), i18n.t).sentence;

@@ -20,11 +20,13 @@ const CLASS_BY_VARIANT = {
 interface AppTextProps extends TextProps {
   variant?: keyof typeof CLASS_BY_VARIANT;
   color?: ColorToken;
+  headingLevel?: 1 | 2;
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
+  headingLevel,
   className,
   style,
   ...textProps
@@ -33,7 +35,8 @@ export function AppText({
   return (
     <Text
       {...textProps}
-      className={clsx('max-w-full', CLASS_BY_VARIANT[variant], className)}
+      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      className={clsx('min-w-0 max-w-full', CLASS_BY_VARIANT[variant], className)}
       style={[{ color: palette[color] }, style]}
     />
   );

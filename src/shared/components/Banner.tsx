@@ -21,7 +21,7 @@ interface BannerProps {
 export function Banner({ tone, icon, message, children }: BannerProps): ReactElement {
   useAnnouncement(message);
   return (
-    <View testID="banner" className="gap-3 rounded-card bg-raised px-4 py-3">
+    <View testID="banner" className="gap-3 rounded-card bg-card dark:bg-raised px-4 py-3">
       <View className="flex-row items-center gap-3">
         <Icon name={icon} size={22} color={ICON_COLOR_BY_TONE[tone]} />
         <AppText variant="caption" className="flex-1">

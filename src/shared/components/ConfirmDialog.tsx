@@ -39,7 +39,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
           className="w-full max-w-[400px] gap-3 rounded-panel bg-card p-6"
           onAccessibilityEscape={onCancel}
         >
-          <AppText role="heading" variant="title">
+          <AppText headingLevel={1} variant="title">
             {title}
           </AppText>
           <AppText color="quiet">{message}</AppText>

@@ -20,10 +20,13 @@ function Fill({ gradientId, children }: FillProps): ReactElement {
   );
 }
 
+/** The vertical gradient ends early, so that raised controls stand out from the light canvas. */
+const GRADIENT_END_BY_DIRECTION = { vertical: { x2: 0, y2: 0.25 }, diagonal: { x2: 1, y2: 1 } };
+
 interface LinearFillProps {
   from: ColorToken;
   to: ColorToken;
-  direction: 'vertical' | 'diagonal';
+  direction: keyof typeof GRADIENT_END_BY_DIRECTION;
 }
 
 /** Fills its parent, behind the parent's other children. */
@@ -32,7 +35,7 @@ export function LinearFill({ from, to, direction }: LinearFillProps): ReactEleme
   const gradientId = useId();
   return (
     <Fill gradientId={gradientId}>
-      <LinearGradient id={gradientId} x1={0} y1={0} x2={direction === 'diagonal' ? 1 : 0} y2={1}>
+      <LinearGradient id={gradientId} x1={0} y1={0} {...GRADIENT_END_BY_DIRECTION[direction]}>
         <Stop offset={0} stopColor={palette[from]} />
         <Stop offset={1} stopColor={palette[to]} />
       </LinearGradient>

@@ -17,7 +17,7 @@ export function Notice({ icon, title, message, children }: NoticeProps): ReactEl
       <View className="h-16 w-16 items-center justify-center rounded-card bg-raised">
         <Icon name={icon} size={32} color="brand" />
       </View>
-      <AppText role="heading" variant="title" className="text-center">
+      <AppText headingLevel={1} variant="title" className="text-center">
         {title}
       </AppText>
       <AppText color="quiet" className="text-center">

@@ -6,7 +6,7 @@ import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-const ROW_CLASS = 'min-h-14 flex-row items-center gap-3 rounded-card bg-card p-4';
+const ROW_CLASS = 'min-h-14 flex-row gap-3 rounded-card bg-card p-4';
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
 
@@ -42,7 +42,7 @@ function PressableRow({ content, children, ...pressableProps }: PressableRowProp
     <Pressable
       {...pressableProps}
       aria-label={[content.label, content.description].filter(Boolean).join(', ')}
-      className={clsx(ROW_CLASS, 'active:opacity-75')}
+      className={clsx(ROW_CLASS, 'items-center active:opacity-75')}
     >
       <RowContent {...content} />
       {children}

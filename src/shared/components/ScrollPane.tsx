@@ -23,7 +23,7 @@ export function ScrollPane({ title, onBack, footer, children }: ScrollPaneProps)
           <IconButton icon="arrow-back" color="brand" label={t('actions.back')} onPress={onBack} />
         )}
         {title && (
-          <AppText role="heading" variant="title" className="flex-1">
+          <AppText headingLevel={1} variant="title" className="flex-1">
             {title}
           </AppText>
         )}

@@ -3,7 +3,7 @@ import { AppText } from './AppText';
 
 export function SectionHeading({ children }: { children: string }): ReactElement {
   return (
-    <AppText role="heading" variant="overline" color="quiet" className="mt-3">
+    <AppText headingLevel={2} variant="overline" color="quiet" className="mt-3">
       {children}
     </AppText>
   );

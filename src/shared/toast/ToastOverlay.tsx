@@ -21,10 +21,14 @@ export function ToastOverlay(): ReactElement {
       style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
     >
       {toast && (
-        <Animated.View entering={FadeInDown} exiting={FadeOut} style={{ maxWidth: '100%' }}>
+        <Animated.View
+          entering={FadeInDown}
+          exiting={FadeOut}
+          style={{ width: '100%', maxWidth: 520 }}
+        >
           <View
             testID="toast"
-            className="max-w-content flex-row items-center gap-3 rounded-card bg-text px-4 py-3"
+            className="flex-row items-center gap-3 rounded-card bg-text px-4 py-3"
           >
             <Icon name={toast.tone === 'success' ? 'check-circle' : 'error'} color="canvas" />
             <View className="shrink">

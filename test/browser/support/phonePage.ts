@@ -57,6 +57,12 @@ export class PhonePage {
     await this.getButton('Save').click();
   }
 
+  async removePerson(displayName: string) {
+    await this.getRow(displayName).click();
+    await this.getButton('Remove').click();
+    await this.page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+  }
+
   /** Pairs through a link with a pre-approved code, and waits for the first status. */
   async follow(desktop: DesktopClient, displayName: string) {
     await this.openUrl((await desktop.createCode({ preApproved: true })).url);

@@ -20,7 +20,10 @@ export function ApprovalBanner({ checkDigits }: { checkDigits: string }): ReactE
         className="flex-row justify-center gap-2"
       >
         {digits.map((digit, index) => (
-          <View key={index} className="min-w-12 items-center rounded-[14px] bg-card px-2 py-2">
+          <View
+            key={index}
+            className="min-w-12 items-center rounded-[14px] bg-raised dark:bg-card px-2 py-2"
+          >
             <AppText variant="headline" color="brand">
               {digit}
             </AppText>

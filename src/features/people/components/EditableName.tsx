@@ -72,7 +72,7 @@ export function EditableName({ person, onRenameStart }: EditableNameProps): Reac
 
   return (
     <View className="max-w-full flex-row items-center pl-5">
-      <AppText role="heading" variant="headline" className="shrink text-center">
+      <AppText headingLevel={1} variant="headline" className="shrink text-center">
         {person.displayName}
       </AppText>
       <IconButton icon="edit" label={t('actions.rename')} onPress={startRename} />

@@ -17,7 +17,7 @@ export function EmptyHome({ onAdd }: { onAdd: () => void }): ReactElement {
             <Lamp status="free" isConfirmed size={84} />
             <Lamp status="audio" isConfirmed size={56} />
           </View>
-          <AppText role="heading" variant="display" className="text-center">
+          <AppText headingLevel={2} variant="display" className="text-center">
             {t('home.emptyTitle')}
           </AppText>
           <AppText color="quiet" className="text-center">

@@ -18,7 +18,7 @@ export const HomeHeader = memo(function HomeHeader(props: { hasPeople: boolean }
     <View className="min-h-16 flex-row flex-wrap items-center justify-end py-2 pl-5 pr-2">
       <Icon name="sensor-door" size={26} color="brand" />
       <AppText
-        role="heading"
+        headingLevel={1}
         variant="title"
         color="brand"
         maxFontSizeMultiplier={WORDMARK_MAX_FONT_SCALE}

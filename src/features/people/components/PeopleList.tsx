@@ -55,19 +55,21 @@ export function PeopleList(props: PeopleListProps): ReactElement {
           />
         }
       >
-        <View className="-mr-3 min-h-12 flex-row items-center gap-1">
-          <View className="flex-1">
-            <ConnectionBanner hasPeople>
-              <AppText role="heading" variant="headline">
+        {/* The banner takes the headline's place, so that it does not push the rows down. */}
+        <View className="min-h-12 justify-center">
+          <ConnectionBanner hasPeople>
+            <View className="-mr-3 flex-row items-center gap-1">
+              <AppText headingLevel={2} variant="headline" className="flex-1">
                 {summarizePeople(people, t)}
               </AppText>
-            </ConnectionBanner>
-          </View>
-          <IconButton
-            icon="refresh"
-            label={t('actions.refresh')}
-            onPress={() => void refreshStatuses()}
-          />
+
+              <IconButton
+                icon="refresh"
+                label={t('actions.refresh')}
+                onPress={() => void refreshStatuses()}
+              />
+            </View>
+          </ConnectionBanner>
         </View>
         {isAtLimit && (
           <Banner

@@ -11,6 +11,7 @@ import type { ScreenProps } from '@shared/navigation/routes';
 import { useToastService } from '@shared/toast/toastService';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { ApprovalBanner } from '../../components/ApprovalBanner';
 import { useClaim } from '../../hooks/useClaim';
 import { requiresNewCode } from '../../services/pairingService';
@@ -46,6 +47,8 @@ export function NamePersonScreen({ navigation, route }: ScreenProps<'NamePerson'
 
   function saveName(displayName: string): void {
     if (!canSubmit) return;
+    // The keyboard would cover the check digits and any error.
+    Keyboard.dismiss();
     if (!isDuplicate) return startClaim(displayName);
     updateFollow(existingFollow.id, { displayName });
     returnHome(t('namePerson.renamed', { name: displayName }));
@@ -69,11 +72,11 @@ export function NamePersonScreen({ navigation, route }: ScreenProps<'NamePerson'
 
   return (
     <StackScreen footer={footer}>
-      <AppText role="heading" variant="display">
-        {t(`namePerson.${heading}.title`, { name: existingFollow?.displayName })}
+      <AppText headingLevel={1} variant="display">
+        {t(`namePerson.${heading}.title`)}
       </AppText>
       <AppText color="quiet" className="mb-4">
-        {t(`namePerson.${heading}.message`)}
+        {t(`namePerson.${heading}.message`, { name: existingFollow?.displayName })}
       </AppText>
       <NameField form={form} isReadOnly={isClaiming} onSubmit={() => form.submitName(saveName)} />
       {isClaiming && claim.checkDigits && <ApprovalBanner checkDigits={claim.checkDigits} />}
