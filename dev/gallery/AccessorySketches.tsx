@@ -36,7 +36,7 @@ export function AccessorySketches({ host }: { host: keyof typeof NAMES_BY_HOST }
         <SketchAge frame={frame} />
       </Sketch>
       <Sketch {...sketchProps} name={names.circular} className={`circular ${tint}`}>
-        {item ? <SketchLamp lamp={item.lamp} /> : <SketchIcon name="add" />}
+        {item ? <SketchLamp lamp={item.lamp} /> : <SketchIcon name="add-circle" />}
         <p className="sketch-age">{clockTime}</p>
       </Sketch>
       <Sketch {...sketchProps} name={names.inline} className="text-line tinted">

@@ -206,6 +206,12 @@ input[type='range'] {
   padding: 0 12px;
   border-radius: 18px;
 }
+.sketch.rectangular .sketch-prompt {
+  font: 13px Inter-Regular;
+}
+.sketch.circular > .sketch-icon {
+  font-size: 28px;
+}
 .sketch.circular {
   --lamp-size: 26px;
   align-items: center;

@@ -7,6 +7,7 @@ import { artwork } from './artwork';
 
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 const IOS_ASSET_CATALOG = 'ios/Doorlight/Images.xcassets';
+const WATCH_ASSET_CATALOG = 'ios/DoorlightWatch/Images.xcassets';
 const ANDROID_DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 const LAUNCH_ICON_SIZE = 112;
 const PNG_COLOR_TYPE_RGB = 2;
@@ -55,6 +56,14 @@ function writeIosAppIcon(): void {
       { ...image, filename: 'icon.png' },
       { ...image, filename: 'icon-tinted.png', appearances: [tintedAppearance] },
     ],
+  });
+}
+
+function writeWatchAppIcon(): void {
+  const directory = `${WATCH_ASSET_CATALOG}/AppIcon.appiconset`;
+  writeOutput(`${directory}/icon.png`, renderAppleIcon(artwork.square));
+  writeAssetContents(directory, {
+    images: [{ idiom: 'universal', platform: 'watchos', size: '1024x1024', filename: 'icon.png' }],
   });
 }
 
@@ -115,6 +124,9 @@ writeIosAppIcon();
 writeIosLaunchIcon();
 writeIosColor('Canvas', 'canvas');
 writeIosColor('Brand', 'brand');
+
+writeAssetContents(WATCH_ASSET_CATALOG, {});
+writeWatchAppIcon();
 
 writeAndroidImages();
 writeAndroidColors('values', 'light');

@@ -42,6 +42,14 @@ test.each([
   expect(createDeviceServices().foregroundService !== undefined).toBe(expected);
 });
 
+test.each([
+  ['ios', false],
+  ['android', true],
+])('on %s, receives widget events: %s', (platform, expected) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  expect('registerEventHandler' in createDeviceServices().glances).toBe(expected);
+});
+
 test("reports Android's numeric API level as a string", () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(35);

@@ -2,6 +2,8 @@ import { Platform } from 'react-native';
 import type { DeviceServices } from '@shared/device/deviceServices';
 import { backgroundFetch } from './backgroundFetch';
 import { clipboard } from './clipboard';
+import { androidGlanceHost } from './glances/androidGlanceHost';
+import { createAppleGlanceHost } from './glances/appleGlanceHost';
 import { haptics } from './haptics';
 import { lifecycle } from './lifecycle';
 import { links } from './links';
@@ -41,6 +43,7 @@ export function createDeviceServices(): DeviceServices {
     screenReader,
     notifications: createNotificationCenter(),
     backgroundFetch,
+    glances: isAndroid ? androidGlanceHost : createAppleGlanceHost(),
     foregroundService: isAndroid ? createForegroundService() : undefined,
   };
 }

@@ -44,6 +44,7 @@ test.each([
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_DATA_SYNC',
   'WAKE_LOCK',
+  'SCHEDULE_EXACT_ALARM',
 ])('the manifest declares the permission %s', permission => {
   const declared = listAttributeValues(manifest['uses-permission']);
   expect(declared).toContain(`android.permission.${permission}`);

@@ -1,5 +1,5 @@
 import { ANDROID_MAIN_DIRECTORY } from './support/androidProject';
-import { readCaptures } from './support/projectFiles';
+import { listFiles, readCaptures } from './support/projectFiles';
 
 /** Returns the module's name, followed by the methods of its TypeScript interface. */
 function readDeclaredNames(adapterPath) {
@@ -12,6 +12,7 @@ function readDeclaredNames(adapterPath) {
 describe.each([
   ['src/device/iosHost.ts', 'HostModule'],
   ['src/device/screen.ts', 'BacklightModule'],
+  ['src/device/glances/appleGlanceHost.ts', 'GlanceModule'],
 ])('the native module of %s', (adapterPath, className) => {
   const [moduleName, ...methodNames] = readDeclaredNames(adapterPath);
 
@@ -27,10 +28,18 @@ describe.each([
   });
 });
 
-test('the backlight module is implemented in Kotlin', () => {
-  const names = readCaptures(
-    `${ANDROID_MAIN_DIRECTORY}/java/app/doorlight/BacklightModule.kt`,
-    /(?:NAME = "|@ReactMethod\s+fun )(\w+)/,
-  );
-  expect(names.sort()).toEqual(readDeclaredNames('src/device/screen.ts').sort());
+describe.each([
+  ['src/device/screen.ts', 'BacklightModule'],
+  ['src/device/glances/widgetAlarm.ts', 'WidgetAlarmModule'],
+])('the native module of %s', (adapterPath, className) => {
+  const findSource = name => listFiles(ANDROID_MAIN_DIRECTORY, new RegExp(`/${name}.kt$`))[0];
+
+  test('is implemented in Kotlin', () => {
+    const names = readCaptures(findSource(className), /(?:NAME = "|@ReactMethod\s+fun )(\w+)/);
+    expect(names.sort()).toEqual(readDeclaredNames(adapterPath).sort());
+  });
+
+  test("is created by the app's package", () => {
+    expect(readCaptures(findSource('DoorlightPackage'), /-> (\w+)\(/)).toContain(className);
+  });
 });

@@ -16,32 +16,34 @@ import { WidgetText } from './WidgetText';
 /** The size of a name above the longest status label, at a font scale of 1. */
 const TEXT_BLOCK = { width: 98, height: 36 };
 const GRID_PADDING = EDGE_PADDING - GLOW_MARGIN;
-const PREFERRED_CELL_HEIGHT = 56;
-const MIN_FOOTER_HEIGHT = 26;
+const PREFERRED_CELL_HEIGHT = 70;
+const MIN_FOOTER_HEIGHT = 30;
 const MIN_LAMP_SIZE = 22;
-const MAX_LAMP_SIZE = 48;
-const MAX_CAPTION_FONT_SCALE = 1.4;
+const MAX_LAMP_SIZE = 42;
 
-interface PersonCellProps {
-  theme: WidgetTheme;
-  item: GlanceItem;
-  width: number;
+interface CellMetrics {
   height: number;
+  lampSize: number;
+  textWidth: number;
 }
 
-function PersonCell({ item, width, height, ...props }: PersonCellProps): ReactElement {
+function measureCell(width: number, height: number): CellMetrics {
   const lampSize = clampValue(
     Math.min(height, width - TEXT_BLOCK.width) - 2 * GLOW_MARGIN,
     MIN_LAMP_SIZE,
     MAX_LAMP_SIZE,
   );
-  const textWidth = width - lampSize - 2 * GLOW_MARGIN;
-  const theme = limitFontScale(
-    props.theme,
-    Math.min(textWidth / TEXT_BLOCK.width, height / TEXT_BLOCK.height),
-  );
+  return { height, lampSize, textWidth: width - lampSize - 2 * GLOW_MARGIN };
+}
+
+interface PersonCellProps extends CellMetrics {
+  theme: WidgetTheme;
+  item: GlanceItem;
+}
+
+function PersonCell({ theme, item, height, lampSize, textWidth }: PersonCellProps): ReactElement {
   return (
-    <FlexWidget style={{ width, height, flexDirection: 'row', alignItems: 'center' }}>
+    <FlexWidget style={{ height, flexDirection: 'row', alignItems: 'center' }}>
       <WidgetLamp theme={theme} lamp={item.lamp} size={lampSize} />
       <FlexWidget style={{ width: textWidth }}>
         <WidgetText theme={theme} variant="name" color="text" text={item.person.name} />
@@ -51,7 +53,8 @@ function PersonCell({ item, width, height, ...props }: PersonCellProps): ReactEl
   );
 }
 
-export function GridLayout({ theme, widget, plan, refreshLabel }: LayoutProps): ReactElement {
+export function GridLayout(props: LayoutProps): ReactElement {
+  const { widget, plan, refreshLabel } = props;
   const { grid } = plan.frame;
   const footerHeight = clampValue(
     widget.height - GRID_PADDING - grid.length * PREFERRED_CELL_HEIGHT,
@@ -59,34 +62,35 @@ export function GridLayout({ theme, widget, plan, refreshLabel }: LayoutProps): 
     REFRESH_BUTTON_SIZE,
   );
   const columnCount = Math.max(...grid.map(row => row.length));
-  const cellWidth = Math.floor((widget.width - 2 * GRID_PADDING) / columnCount);
-  const cellHeight = Math.floor((widget.height - GRID_PADDING - footerHeight) / grid.length);
+  const paddingRight = columnCount === 1 ? EDGE_PADDING : GRID_PADDING;
+  const cell = measureCell(
+    Math.floor((widget.width - GRID_PADDING - paddingRight) / columnCount),
+    Math.floor((widget.height - GRID_PADDING - footerHeight) / grid.length),
+  );
+  const theme = limitFontScale(
+    props.theme,
+    Math.min(cell.textWidth / TEXT_BLOCK.width, cell.height / TEXT_BLOCK.height),
+  );
 
   return (
     <OverlapWidget style={FILL_PARENT}>
       <FlexWidget style={{ ...FILL_PARENT, padding: GRID_PADDING, paddingBottom: 0 }}>
         {grid.map((row, rowIndex) => (
-          <FlexWidget key={rowIndex} style={{ height: cellHeight, flexDirection: 'row' }}>
+          <FlexWidget key={rowIndex} style={{ height: cell.height, flexDirection: 'row' }}>
             {row.map(item => (
-              <PersonCell
-                key={item.person.followId}
-                theme={theme}
-                item={item}
-                width={cellWidth}
-                height={cellHeight}
-              />
+              <PersonCell key={item.person.followId} theme={theme} item={item} {...cell} />
             ))}
           </FlexWidget>
         ))}
         <FlexWidget
-          style={{ height: footerHeight, paddingLeft: GLOW_MARGIN, justifyContent: 'center' }}
+          style={{
+            height: footerHeight,
+            paddingLeft: GLOW_MARGIN,
+            paddingRight: REFRESH_BUTTON_SIZE,
+            justifyContent: 'center',
+          }}
         >
-          <WidgetText
-            theme={limitFontScale(theme, MAX_CAPTION_FONT_SCALE)}
-            variant="caption"
-            color="quiet"
-            text={plan.caption}
-          />
+          <WidgetText theme={theme} variant="caption" color="quiet" text={plan.caption} />
         </FlexWidget>
       </FlexWidget>
       <RefreshButton

@@ -13,8 +13,9 @@ import {
 import { WidgetText } from './WidgetText';
 
 /** The size of the name, status and caption together, at a font scale of 1. */
-const TEXT_BLOCK = { width: 116, height: 54 };
+const TEXT_BLOCK = { width: 122, height: 54 };
 const TITLE_LINE_HEIGHT = 25;
+const NARROW_PADDING = 4;
 const MIN_LAMP_SIZE = 28;
 const MAX_LAMP_SIZE = 56;
 
@@ -48,7 +49,7 @@ export function SinglePersonLayout(props: SinglePersonLayoutProps): ReactElement
           ...FILL_PARENT,
           justifyContent: 'flex-end',
           padding: EDGE_PADDING,
-          paddingRight: 4,
+          paddingRight: contentWidth < TEXT_BLOCK.width ? NARROW_PADDING : EDGE_PADDING,
         }}
       >
         <WidgetText

@@ -57,14 +57,17 @@ export function planBitmap(
   if (!frame.age) return { frame, caption: '', redrawAtMs: null };
 
   const { receivedAtMs, isStale } = frame.age;
-  const clockTime = formatClockTime(receivedAtMs);
-  if (isStale) return { frame, caption: fillTemplate(labels.updated, clockTime), redrawAtMs: null };
-
   const recentUntilMs = getAlarmTime(receivedAtMs, receivedAtMs + FREE_LIT_DURATION_MS);
-  const ageLabel = frameTimeMs < recentUntilMs ? labels.underFreeLitDuration : labels.underStaleAge;
   const deadlinesMs = listSnapshots(frame.items.map(item => item.person))
     .flatMap(snapshot => [snapshot.unlitAtMs, snapshot.staleAtMs])
     .concat(recentUntilMs)
     .filter(deadlineMs => deadlineMs > frameTimeMs);
-  return { frame, caption: `${clockTime} · ${ageLabel}`, redrawAtMs: Math.min(...deadlinesMs) };
+
+  const clockTime = formatClockTime(receivedAtMs);
+  const ageLabel = frameTimeMs < recentUntilMs ? labels.underFreeLitDuration : labels.underStaleAge;
+  return {
+    frame,
+    caption: isStale ? fillTemplate(labels.updated, clockTime) : `${clockTime} · ${ageLabel}`,
+    redrawAtMs: deadlinesMs.length > 0 ? Math.min(...deadlinesMs) : null,
+  };
 }

@@ -80,10 +80,7 @@ export function createFrame(
   timeMs: number,
 ): GlanceFrame {
   const { labels, links } = document;
-  if (document.people.length === 0) {
-    return { items: [], grid: [], age: null, prompt: labels.addPerson, url: links.addPerson };
-  }
-
+  const hasPeople = document.people.length > 0;
   const people = selectPeople(document, selection);
   const items = people.map(person => createItem(document, person, timeMs));
   const personUrl = selection.capacity === 1 ? people[0]?.url : undefined;
@@ -91,8 +88,8 @@ export function createFrame(
     items,
     grid: arrangeGrid(items, selection.capacity),
     age: createAge(listSnapshots(people), timeMs),
-    prompt: labels.choosePerson,
-    url: personUrl ?? links.home,
+    prompt: hasPeople ? labels.choosePerson : labels.addPerson,
+    url: hasPeople ? (personUrl ?? links.home) : links.addPerson,
   };
 }
 

@@ -9,6 +9,7 @@ import type { WidgetSetupProps } from '@shared/device/glanceHost';
 import { useToastService } from '@shared/toast/toastService';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useGlanceService } from '../../hooks/useGlanceService';
 import { CAPACITY_BY_SIZE } from '../../services/glanceLimits';
 
@@ -39,17 +40,7 @@ export function WidgetSetupScreen({ widgetId, size, onClose }: WidgetSetupProps)
 
   return (
     <ScreenFrame>
-      <ScrollPane
-        title={t('glances:setup.title')}
-        onBack={() => onClose('cancel')}
-        footer={
-          <PillButton
-            label={t('actions.save')}
-            isBusy={isSaving}
-            onPress={() => void saveSelection()}
-          />
-        }
-      >
+      <ScrollPane title={t('glances:setup.title')} onBack={() => onClose('cancel')}>
         <AppText color="quiet">{t('glances:setup.introduction', { count: capacity })}</AppText>
         <SectionHeading>{t('doorSign.people')}</SectionHeading>
         {follows.length === 0 && <AppText>{t('glances:setup.noPeople')}</AppText>}
@@ -64,6 +55,14 @@ export function WidgetSetupScreen({ widgetId, size, onClose }: WidgetSetupProps)
           />
         ))}
       </ScrollPane>
+      {/* Outside the pane, so that a long list cannot hide that the choice needs saving. */}
+      <View className="w-full max-w-content self-center px-5 pb-5 pt-3">
+        <PillButton
+          label={t('actions.save')}
+          isBusy={isSaving}
+          onPress={() => void saveSelection()}
+        />
+      </View>
     </ScreenFrame>
   );
 }

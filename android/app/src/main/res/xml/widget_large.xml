@@ -1,0 +1,13 @@
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:configure="app.doorlight.widgets.WidgetSetupActivity"
+    android:description="@string/widget_description"
+    android:initialLayout="@layout/widget_placeholder"
+    android:minWidth="250dp"
+    android:minHeight="250dp"
+    android:previewImage="@drawable/widget_large"
+    android:resizeMode="horizontal|vertical"
+    android:targetCellWidth="4"
+    android:targetCellHeight="4"
+    android:updatePeriodMillis="1800000"
+    android:widgetCategory="home_screen"
+    android:widgetFeatures="reconfigurable|configuration_optional" />

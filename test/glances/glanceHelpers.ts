@@ -1,0 +1,24 @@
+import { createFrame } from '@features/glances';
+
+export const getDocument = phone => phone.getSystemState().glanceDocument;
+export const getWallTime = phone => phone.runtime.dependencies.clock.getWallTime();
+
+/** Returns each item's name, status and lamp variant, such as "Kitchen free-lit". */
+export function listLamps(frame) {
+  return frame.items.map(({ person, lamp }) => `${person.name} ${person.status}-${lamp.variant}`);
+}
+
+/** Returns what the last published document shows after `elapsedMs` with no further publication. */
+export function getFrame(phone, { elapsedMs = 0, followIds = [], capacity = 8 } = {}) {
+  return createFrame(getDocument(phone), { followIds, capacity }, getWallTime(phone) + elapsedMs);
+}
+
+/** Sends a heartbeat that reveals a change, and withholds the status that would follow it. */
+export async function revealMissedChange(phone, share) {
+  const { shareId, seq, now } = share.getStatus();
+  const socket = phone.relay.latestSocket;
+  share.stopHeartbeats();
+  socket.sendEvent({ name: 'heartbeat', payload: { shareId, seq: seq + 1, now, lastSeen: now } });
+  socket.sendEvent = () => {};
+  await phone.clock.advance();
+}
