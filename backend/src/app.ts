@@ -1,4 +1,5 @@
 import { createServer, type Server } from 'node:http';
+import type { Duplex } from 'node:stream';
 import { MAX_BODY_BYTES, MAX_CRASH_REPORT_BYTES } from '@doorlight/protocol';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -37,6 +38,7 @@ function createApp(context: RelayContext, services: Services): Express {
 
   app.use(createRateLimiter(context, 'requests'));
   app.post('/shares', createRateLimiter(context, 'shareCreations'));
+  app.post('/shares/:shareId/codes', createRateLimiter(context, 'codeCreations'));
   app.post('/token/refresh', createRateLimiter(context, 'tokenRefreshes'));
   app.post('/crash-reports', createRateLimiter(context, 'crashReports'));
 
@@ -63,6 +65,17 @@ function createApp(context: RelayContext, services: Services): Express {
   return app;
 }
 
+function handleClientError({ code }: NodeJS.ErrnoException, connection: Duplex): void {
+  if (code === 'HPE_HEADER_OVERFLOW') {
+    refuseConnection(connection, new RelayError('too_large', 'headers: exceed the size limit'));
+  } else if (code?.startsWith('HPE_')) {
+    refuseConnection(connection, new RelayError('invalid_request'));
+  } else {
+    // A timeout or a reset. A client must retry these, which it would not do after a 400.
+    connection.destroy();
+  }
+}
+
 export function createHttpServer(context: RelayContext, services: Services): Server {
   const options = {
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -70,12 +83,5 @@ export function createHttpServer(context: RelayContext, services: Services): Ser
     keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
   };
   const server = createServer(options, createApp(context, services));
-  server.on('clientError', (error: NodeJS.ErrnoException, connection) => {
-    const refusal =
-      error.code === 'HPE_HEADER_OVERFLOW'
-        ? new RelayError('too_large', 'The request headers exceed the size limit.')
-        : new RelayError('invalid_request', 'The HTTP request is malformed or incomplete.');
-    refuseConnection(connection, refusal);
-  });
-  return server;
+  return server.on('clientError', handleClientError);
 }

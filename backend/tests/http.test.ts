@@ -132,6 +132,14 @@ describe('too_large', () => {
     expect(response).toMatch(/^HTTP\/1.1 413 .*"too_large"/s);
   });
 
+  test('a chunked body is refused before it ends', async () => {
+    const response = await sendRawRequest(
+      'POST /claim HTTP/1.1\r\nHost: relay\r\nConnection: close\r\n' +
+        `Transfer-Encoding: chunked\r\n\r\nffff\r\n${' '.repeat(17_000)}`,
+    );
+    expect(response).toMatch(/^HTTP\/1.1 413 .*"too_large"/s);
+  });
+
   test('a compressed body counts at its inflated size', async () => {
     const request = api.send('post', '/claim', { body: gzipSync(' '.repeat(1_000_000)) });
     expectRefusal(await request.set('Content-Encoding', 'gzip'), 413, 'too_large');

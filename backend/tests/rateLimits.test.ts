@@ -55,15 +55,20 @@ describe('the default limits', () => {
 
 test.each([
   ['POST /shares', 3, api => api.send('post', '/shares')],
-  ['POST /token/refresh', 10, (api, follow) => api.sendRefresh(follow)],
-  ['POST /statuses', 12, (api, follow) => api.fetchStatuses(follow)],
+  [
+    'POST /shares/{shareId}/codes',
+    10,
+    (api, { share }) => api.sendAsOwner(share, 'post', '/codes'),
+  ],
+  ['POST /token/refresh', 10, (api, { follow }) => api.sendRefresh(follow)],
+  ['POST /statuses', 12, (api, { follow }) => api.fetchStatuses(follow)],
   ['GET /health', 12, api => api.send('get', '/health')],
 ])('RATE_LIMIT_SCALE 0.01 limits %s to %i requests', async (_name, limit, send) => {
-  const { follow } = await relays.api.createFollowedShare();
+  const credentials = await relays.api.createFollowedShare();
   const api = await relays.addRelay(STRICT);
-  const responses = await repeatSequentially(limit, () => send(api, follow));
+  const responses = await repeatSequentially(limit, () => send(api, credentials));
   expect(responses.filter(response => !response.ok)).toEqual([]);
-  expectRateLimited(await send(api, follow));
+  expectRateLimited(await send(api, credentials));
 });
 
 test('other requests do not use up the limit of GET /health', async () => {

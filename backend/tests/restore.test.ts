@@ -1,11 +1,9 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { addCleanup } from './support/cleanup';
 import { expectRefusal } from './support/relayApi';
 import { connectDesktop, connectPhone } from './support/sockets';
+import { createTemporaryDirectory } from './support/temporaryDirectory';
 import { setUpRelays } from './support/testRelay';
 import { waitUntil } from './support/waitUntil';
 
@@ -23,9 +21,7 @@ beforeEach(async () => {
 /** Uses the options that docs/self-hosting.md gives. Resolves to a function that restores. */
 async function createBackup() {
   const { url } = relays.database;
-  const directory = await mkdtemp(path.join(tmpdir(), 'doorlight-'));
-  addCleanup(() => rm(directory, { recursive: true }));
-  const file = path.join(directory, 'doorlight.dump');
+  const file = path.join(await createTemporaryDirectory(), 'doorlight.dump');
   await runProgram('pg_dump', ['--format=custom', '--file', file, url]);
   return async () => {
     relays.clock.advance(1000);

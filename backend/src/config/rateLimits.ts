@@ -9,8 +9,9 @@ export interface RateLimit {
 const RATE_LIMITS = {
   /** Per address. The office's HTTP heartbeats use 200 a minute. */
   requests: { limit: 1200, windowMs: MINUTE_MS },
-  /** Per address. Each of these three requests stores a row. */
+  /** Per address. Each of these four requests stores a row. */
   shareCreations: { limit: 300, windowMs: HOUR_MS },
+  codeCreations: { limit: 1000, windowMs: HOUR_MS },
   tokenRefreshes: { limit: 1000, windowMs: HOUR_MS },
   crashReports: { limit: 60, windowMs: HOUR_MS },
   /** Per address. Every device of the office can retry six times during a restart. */

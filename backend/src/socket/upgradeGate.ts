@@ -14,7 +14,9 @@ const SOCKET_PATH = '/socket.io/';
 /** Engine.IO makes the same checks, but its refusals are not in the protocol's format. */
 function validateUrl(url: string): void {
   const [path, queryString] = url.split('?', 2);
-  if (path !== SOCKET_PATH) throw new RelayError('not_found');
+  if (path !== SOCKET_PATH) {
+    throw new RelayError('not_found', `Only ${SOCKET_PATH} accepts an Upgrade header.`);
+  }
   const query = new URLSearchParams(queryString);
   if (query.get('EIO') !== '4' || query.get('transport') !== 'websocket' || query.has('sid')) {
     throw new RelayError('invalid_request', 'query: must be EIO=4&transport=websocket');
