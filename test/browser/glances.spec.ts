@@ -162,6 +162,8 @@ test.describe('in French', () => {
     createDesktop,
     page,
   }) => {
+    // 0 and 4 are the font's widest digits.
+    await page.clock.setFixedTime(new Date(2027, 0, 1, 4, 44));
     await gallery.follow(await createDesktop('video'), LONG_NAME);
     await gallery.follow(await createDesktop('audio'), 'Bureau');
     await gallery.follow(await createDesktop('free'), 'Cuisine');

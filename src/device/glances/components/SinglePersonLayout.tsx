@@ -15,7 +15,7 @@ import { WidgetText } from './WidgetText';
 /** The size of the name, status and caption together, at a font scale of 1. */
 const TEXT_BLOCK = { width: 122, height: 54 };
 const TITLE_LINE_HEIGHT = 25;
-const NARROW_PADDING = 4;
+const MIN_PADDING = 4;
 const MIN_LAMP_SIZE = 28;
 const MAX_LAMP_SIZE = 56;
 
@@ -25,7 +25,12 @@ interface SinglePersonLayoutProps extends LayoutProps {
 
 export function SinglePersonLayout(props: SinglePersonLayoutProps): ReactElement {
   const { widget, plan, item, refreshLabel } = props;
-  const contentWidth = widget.width - 2 * EDGE_PADDING;
+  const paddingRight = clampValue(
+    widget.width - EDGE_PADDING - TEXT_BLOCK.width,
+    MIN_PADDING,
+    EDGE_PADDING,
+  );
+  const contentWidth = widget.width - EDGE_PADDING - paddingRight;
   const contentHeight = widget.height - 2 * EDGE_PADDING - GLOW_MARGIN;
   const lampSize = clampValue(
     Math.min(contentHeight - TEXT_BLOCK.height, widget.width - EDGE_PADDING - REFRESH_BUTTON_SIZE),
@@ -49,7 +54,7 @@ export function SinglePersonLayout(props: SinglePersonLayoutProps): ReactElement
           ...FILL_PARENT,
           justifyContent: 'flex-end',
           padding: EDGE_PADDING,
-          paddingRight: contentWidth < TEXT_BLOCK.width ? NARROW_PADDING : EDGE_PADDING,
+          paddingRight,
         }}
       >
         <WidgetText
