@@ -17,12 +17,7 @@ import { UpgradeGate } from './upgradeGate';
 /** A connection that has not authenticated by then is closed. */
 const HANDSHAKE_TIMEOUT_MS = 10_000;
 
-/** Serves both namespaces on `httpServer`. Returns a function that closes every socket. */
-export function attachSocketServer(
-  httpServer: HttpServer,
-  context: RelayContext,
-  services: Services,
-): () => void {
+function createEngine(context: RelayContext): Engine {
   // HTTP long-polling would need sticky sessions.
   const engine = new Engine({
     transports: ['websocket'],
@@ -36,7 +31,19 @@ export function attachSocketServer(
     engineSocket.request.headers = {};
     engineSocket.request.rawHeaders = [];
   });
+  // Sends the packets of one flush, such as a handshake's 20 statuses, in one system call.
+  engine.on('flush', ({ request }: EngineSocket) => request.socket.cork());
+  engine.on('drain', ({ request }: EngineSocket) => request.socket.uncork());
+  return engine;
+}
 
+/** Serves both namespaces on `httpServer`. Returns a function that closes every socket. */
+export function attachSocketServer(
+  httpServer: HttpServer,
+  context: RelayContext,
+  services: Services,
+): () => void {
+  const engine = createEngine(context);
   const io = new Server({ serveClient: false, connectTimeout: HANDSHAKE_TIMEOUT_MS }).bind(engine);
   registerPhoneHandlers(io.of('/'), context, services);
   registerDesktopHandlers(io.of(DESKTOP_NAMESPACE), context, services);
