@@ -5,6 +5,21 @@ import { fontFamilies, palettes, type Palette } from './src/shared/theme/tokens'
 
 const SPACING_STEPS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 10, 11, 12, 13, 14, 15, 16];
 
+/** Each of these declares variables on every element, which slows down every style resolution. */
+const UNUSED_CORE_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 function toCssVariables(palette: Palette): Record<string, string> {
   return Object.fromEntries(
     Object.entries(palette).map(([token, color]) => [`--color-${token}`, color]),
@@ -14,6 +29,7 @@ function toCssVariables(palette: Palette): Record<string, string> {
 export default {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   presets: [nativewindPreset],
+  corePlugins: Object.fromEntries(UNUSED_CORE_PLUGINS.map(name => [name, false])),
   theme: {
     colors: {
       transparent: 'transparent',

@@ -24,11 +24,11 @@ import { createUncaughtErrorSource } from './uncaughtErrors';
 
 /** Call once, while the bundle loads: it registers handlers that headless starts depend on. */
 export function createDeviceServices(): DeviceServices {
-  const isAndroid = Platform.OS === 'android';
+  // Metro resolves each `Platform.OS` condition and omits the other platform's modules.
   return {
     storage: createStorage(),
     secrets,
-    QrScanner: isAndroid ? SnapshotQrScanner : MetadataQrScanner,
+    QrScanner: Platform.OS === 'android' ? SnapshotQrScanner : MetadataQrScanner,
     permissions,
     links,
     network: createNetworkMonitor(),
@@ -43,7 +43,7 @@ export function createDeviceServices(): DeviceServices {
     screenReader,
     notifications: createNotificationCenter(),
     backgroundFetch,
-    glances: isAndroid ? androidGlanceHost : createAppleGlanceHost(),
-    foregroundService: isAndroid ? createForegroundService() : undefined,
+    glances: Platform.OS === 'android' ? androidGlanceHost : createAppleGlanceHost(),
+    foregroundService: Platform.OS === 'android' ? createForegroundService() : undefined,
   };
 }

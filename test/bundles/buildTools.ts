@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { PROJECT_ROOT, resolvePath } from '../native/support/projectFiles';
 
-const HERMESC_PATHS = {
+const HERMESC_PATHS: Record<string, string> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
@@ -10,8 +10,22 @@ const HERMESC_PATHS = {
 
 const runCommand = promisify(execFile);
 
+interface BundleOptions {
+  platform: string;
+  relayUrl: string;
+  bundlePath: string;
+  entryFile?: string;
+  isMinified?: boolean;
+}
+
 /** Writes `bundlePath` and `bundlePath`.map with the options that Xcode and Gradle use. */
-export function buildReleaseBundle({ platform, relayUrl, bundlePath, entryFile = 'index.ts' }) {
+export function buildReleaseBundle({
+  platform,
+  relayUrl,
+  bundlePath,
+  entryFile = 'index.ts',
+  isMinified = false,
+}: BundleOptions) {
   const cliArguments = [
     'node_modules/react-native/cli.js',
     'bundle',
@@ -20,7 +34,7 @@ export function buildReleaseBundle({ platform, relayUrl, bundlePath, entryFile =
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
     '--dev=false',
-    '--minify=false',
+    `--minify=${isMinified}`,
     '--reset-cache',
   ];
   // Babel presets would otherwise see Jest's variables and compile for a test run.

@@ -1,4 +1,5 @@
 import { createFrame } from '@features/glances';
+import { startPairedPhone } from '../support/testPhone';
 
 export const getDocument = phone => phone.getSystemState().glanceDocument;
 export const getWallTime = phone => phone.runtime.dependencies.clock.getWallTime();
@@ -21,4 +22,11 @@ export async function revealMissedChange(phone, share) {
   socket.sendEvent({ name: 'heartbeat', payload: { shareId, seq: seq + 1, now, lastSeen: now } });
   socket.sendEvent = () => {};
   await phone.clock.advance();
+}
+
+/** Like startPairedPhone, and publishes without waiting for the batch delay. */
+export async function startPublishedPhone(status?, options?) {
+  const fixture = await startPairedPhone(status, options);
+  await fixture.phone.runtime.glances.publishDocument();
+  return fixture;
 }

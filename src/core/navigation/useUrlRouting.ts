@@ -20,8 +20,11 @@ export function useUrlRouting(
     function openUrl(url: string | null): void {
       hasOpenedUrl = true;
       const routes = resolveRoutes(runtime, url);
-      if (navigator.isReady()) navigator.resetRoot({ routes });
-      else setInitialRoutes(routes);
+      if (!navigator.isReady()) return setInitialRoutes(routes);
+
+      // Home keeps its key, so it is not mounted again and keeps its scroll position.
+      const homeRoute = { name: 'Home', key: navigator.getRootState()?.routes[0]?.key };
+      navigator.resetRoot({ routes: [homeRoute, ...routes.slice(1)] });
     }
 
     void consumeLaunchUrl().then(launchUrl => {

@@ -1,7 +1,6 @@
 import { AppRegistry, NativeModules, Platform } from 'react-native';
-import { getDocument } from '../../../test/glances/glanceHelpers';
+import { getDocument, startPublishedPhone } from '../../../test/glances/glanceHelpers';
 import { MINUTE, SECOND } from '../../../test/support/testClock';
-import { startPairedPhone } from '../../../test/support/testPhone';
 
 const WIDGET_INFO = { widgetName: 'MediumWidget', widgetId: 7, width: 320, height: 180 };
 
@@ -27,7 +26,7 @@ function placeWidgets(widgets) {
 }
 
 async function publishFreeStatus() {
-  const { phone, clock } = await startPairedPhone();
+  const { phone, clock } = await startPublishedPhone();
   const dateSpy = jest.spyOn(Date, 'now').mockImplementation(clock.getWallTime);
   await androidGlanceHost.publishDocument(getDocument(phone)).finally(() => dateSpy.mockRestore());
 }

@@ -4,6 +4,8 @@ export {
   PresenceServiceContext,
   useConnectionState,
   usePeople,
+  usePerson,
+  useSortedFollowIds,
   usePresenceService,
 } from './hooks/usePresence';
 export { useStatusText } from './hooks/useStatusText';

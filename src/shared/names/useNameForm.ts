@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { createServiceContext } from '../state/createServiceContext';
 import { displayNameSchema, type NameError } from './displayName';
 
-const nameFormSchema = z.object({ displayName: displayNameSchema });
+function validateName(text: string): string | undefined {
+  return displayNameSchema.safeParse(text).error?.issues[0]?.message;
+}
 
 /** Unsaved text by form key, so that leaving a screen does not lose what was typed. */
 export type NameDrafts = Map<string, string>;
@@ -25,11 +25,14 @@ export interface NameForm {
 export function useNameForm(draftKey: string, initialName: string): NameForm {
   const drafts = useNameDrafts();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(nameFormSchema),
     mode: 'onChange',
     defaultValues: { displayName: drafts.get(draftKey) ?? initialName },
   });
-  const { field, fieldState, formState } = useController({ control, name: 'displayName' });
+  const { field, fieldState, formState } = useController({
+    control,
+    name: 'displayName',
+    rules: { validate: validateName },
+  });
 
   return {
     text: field.value,
@@ -39,7 +42,8 @@ export function useNameForm(draftKey: string, initialName: string): NameForm {
       drafts.set(draftKey, text);
       field.onChange(text);
     },
-    submitName: onValid => void handleSubmit(({ displayName }) => onValid(displayName))(),
+    submitName: onValid =>
+      void handleSubmit(({ displayName }) => onValid(displayNameSchema.parse(displayName)))(),
     discardDraft: () => void drafts.delete(draftKey),
   };
 }

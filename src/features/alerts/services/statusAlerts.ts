@@ -1,4 +1,3 @@
-import { HEARTBEAT_TIMEOUT_MS } from '@doorlight/protocol';
 import type { Follow } from '@features/follows';
 import type { KnownStatus } from '@features/presence';
 import type { AppDependencies } from '@shared/state/appDependencies';
@@ -39,12 +38,11 @@ export function startStatusAlerts(
     if (known.isConfirmed) confirmedFollowIds.add(follow.id);
     else confirmedFollowIds.delete(follow.id);
 
-    const lastSeenMs = known.lastSeen === null ? 0 : Date.parse(known.lastSeen);
     return {
       status: known.status,
       sinceMs: Date.parse(known.since),
-      lastSeenMs,
-      verifiedAtMs: known.hasTimedOut ? lastSeenMs + HEARTBEAT_TIMEOUT_MS : Date.parse(known.now),
+      lastSeenMs: known.lastSeen === null ? 0 : Date.parse(known.lastSeen),
+      verifiedAtMs: Date.parse(known.now),
       isFirstAfterConnect,
       isNotifyEnabled: follow.notify || preferences.getState().notifyAll,
       isWaitingForCallEnd: waits.isWaiting(follow.id),

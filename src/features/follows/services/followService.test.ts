@@ -175,13 +175,12 @@ describe('secure storage', () => {
   });
 });
 
-it('keeps the follow id when a revoked follow is paired again', async () => {
-  const { phone, share, clock } = await startPairedPhone('free');
+it('is live at once, under the same id, when a revoked follow is paired again', async () => {
+  const { phone, share } = await startPairedPhone('free');
   const followId = phone.getFollowId('Kitchen');
   share.revokeViewer();
 
   await phone.followShare(share, 'Kitchen');
-  await clock.advance(SECOND);
 
   expect(phone.getPeople()).toMatchObject([{ followId, status: 'free', isConfirmed: true }]);
 });

@@ -4,9 +4,9 @@ import {
   getWallTime,
   listLamps,
   revealMissedChange,
+  startPublishedPhone,
 } from '../../../../test/glances/glanceHelpers';
 import { HOUR, MINUTE, SECOND } from '../../../../test/support/testClock';
-import { startPairedPhone } from '../../../../test/support/testPhone';
 import { planBitmap } from './bitmapPlan';
 
 const WIDGET = { widgetId: '1', size: 'medium' };
@@ -21,7 +21,7 @@ test.each([
   [5 * MINUTE, 'free-outline', '12:00 · < 30 min ago', 30 * MINUTE],
   [30 * MINUTE, 'free-outline', 'Updated 12:00', null],
 ])('after %i ms it draws %s and "%s"', async (elapsedMs, lamp, caption, redrawAfterMs) => {
-  const { phone } = await startPairedPhone();
+  const { phone } = await startPublishedPhone();
   const plan = getPlan(phone, elapsedMs);
 
   expect(listLamps(plan.frame)).toEqual([`Kitchen ${lamp}`]);
@@ -33,7 +33,7 @@ test.each([
   ['free', 5 * MINUTE],
   ['video', 30 * MINUTE],
 ])('the latest delivery of an inexact alarm puts %s out by %i ms', async (status, deadlineMs) => {
-  const { phone } = await startPairedPhone(status);
+  const { phone } = await startPublishedPhone(status);
   fc.assert(
     fc.property(fc.integer({ min: 0, max: deadlineMs }), elapsedMs => {
       const { frame, redrawAtMs } = getPlan(phone, elapsedMs, false);
@@ -46,7 +46,7 @@ test.each([
 });
 
 test('one alarm puts out people whose heartbeats were staggered', async () => {
-  const { phone, clock } = await startPairedPhone();
+  const { phone, clock } = await startPublishedPhone();
   await clock.advance(25 * SECOND);
   await phone.followNewShare('Office');
   await phone.setSystemState({ isLocked: true });
@@ -57,7 +57,7 @@ test('one alarm puts out people whose heartbeats were staggered', async () => {
 });
 
 test('a lit person gets a redraw even when another person is already stale', async () => {
-  const { phone, share } = await startPairedPhone();
+  const { phone, share } = await startPublishedPhone();
   await phone.followNewShare('Office');
   await revealMissedChange(phone, share);
 
@@ -66,7 +66,7 @@ test('a lit person gets a redraw even when another person is already stale', asy
 });
 
 test('a confirmed "free" stays lit while the app is open, even with inexact alarms', async () => {
-  const { phone, clock } = await startPairedPhone();
+  const { phone, clock } = await startPublishedPhone();
   const lamps = new Set();
   while (clock.getMonotonicTime() < HOUR) {
     await clock.advance(7 * SECOND);

@@ -1,6 +1,6 @@
-import { getFrame, listLamps } from '../../../../test/glances/glanceHelpers';
+import { getFrame, listLamps, startPublishedPhone } from '../../../../test/glances/glanceHelpers';
 import { MINUTE } from '../../../../test/support/testClock';
-import { startPairedPhone, startTestPhone } from '../../../../test/support/testPhone';
+import { startTestPhone } from '../../../../test/support/testPhone';
 
 const listNames = items => items.map(item => item.person.name);
 
@@ -14,7 +14,7 @@ describe.each([-10 * MINUTE, 0, 10 * MINUTE])('with the clock off by %i ms', clo
     ['offline', 30 * MINUTE - 1, 'off', false],
     ['offline', 30 * MINUTE, 'outline', true],
   ])('%s after %i ms is %s (stale: %s)', async (status, elapsedMs, variant, isStale) => {
-    const { phone } = await startPairedPhone(status, { clockSkewMs });
+    const { phone } = await startPublishedPhone(status, { clockSkewMs });
     const frame = getFrame(phone, { elapsedMs });
     expect(listLamps(frame)).toEqual([`Kitchen ${status}-${variant}`]);
     expect(frame.age.isStale).toBe(isStale);
@@ -22,7 +22,7 @@ describe.each([-10 * MINUTE, 0, 10 * MINUTE])('with the clock off by %i ms', clo
 });
 
 test('a screen reader hears that an unlit status is only the last known', async () => {
-  const { phone } = await startPairedPhone();
+  const { phone } = await startPublishedPhone();
   const [item] = getFrame(phone, { elapsedMs: 5 * MINUTE }).items;
   expect(item.sentence).toBe('Kitchen, Last known: Not on a call');
 });
@@ -36,11 +36,12 @@ describe('with five people', () => {
   let phone;
 
   beforeEach(async () => {
-    ({ phone } = await startPairedPhone());
+    ({ phone } = await startPublishedPhone());
     await phone.followNewShare('Attic', 'offline');
     await phone.followNewShare('Den', 'free');
     await phone.followNewShare('Office', 'audio');
     await phone.followNewShare('Studio', 'video');
+    await phone.runtime.glances.publishDocument();
   });
 
   test('no choice shows the busiest people', () => {

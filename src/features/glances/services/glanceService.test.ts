@@ -3,9 +3,9 @@ import {
   getFrame,
   listLamps,
   revealMissedChange,
+  startPublishedPhone,
 } from '../../../../test/glances/glanceHelpers';
 import { DAY, HOUR, MINUTE, SECOND } from '../../../../test/support/testClock';
-import { startPairedPhone } from '../../../../test/support/testPhone';
 
 const getLamps = (phone, options?) => listLamps(getFrame(phone, options));
 
@@ -22,37 +22,37 @@ function failNextPublication(phone) {
 
 describe('in the foreground', () => {
   test('publishes a status change', async () => {
-    const { phone, share, clock } = await startPairedPhone();
+    const { phone, share, clock } = await startPublishedPhone();
     share.reportStatus('video');
-    await clock.advance();
+    await clock.advance(SECOND);
     expect(getLamps(phone)).toEqual(['Kitchen video-lit']);
   });
 
   test('publishes a rename', async () => {
-    const { phone, clock } = await startPairedPhone();
+    const { phone, clock } = await startPublishedPhone();
     phone.runtime.follows.updateFollow(phone.getFollowId('Kitchen'), { displayName: 'Office' });
-    await clock.advance();
+    await clock.advance(SECOND);
     expect(getLamps(phone)).toEqual(['Office free-lit']);
   });
 
   test('publishes a removal', async () => {
-    const { phone, clock } = await startPairedPhone();
+    const { phone, clock } = await startPublishedPhone();
     phone.runtime.follows.removeFollow(phone.getFollowId('Kitchen'));
-    await clock.advance();
+    await clock.advance(SECOND);
     expect(getDocument(phone).people).toEqual([]);
   });
 
   test('publishes a revoked person without a status or a token reference', async () => {
-    const { phone, share, clock } = await startPairedPhone();
+    const { phone, share, clock } = await startPublishedPhone();
     share.revokeViewer();
-    await clock.advance();
+    await clock.advance(SECOND);
     expect(getDocument(phone).people).toMatchObject([
       { status: 'revoked', snapshot: null, tokenReference: null },
     ]);
   });
 
   test('publishes a token refresh, which makes the watch ask for the new token', async () => {
-    const { phone, clock } = await startPairedPhone('offline');
+    const { phone, clock } = await startPublishedPhone('offline');
     const previousReference = getDocument(phone).people[0].tokenReference;
     phone.options.clockSkewMs = 7 * DAY;
     await clock.advance(15 * SECOND);
@@ -60,7 +60,7 @@ describe('in the foreground', () => {
   });
 
   test('dates a heartbeat timeout after any response that still had the status', async () => {
-    const { phone, share, clock } = await startPairedPhone();
+    const { phone, share, clock } = await startPublishedPhone();
     const relayTimeMs = clock.getWallTime() + 90 * SECOND;
     share.stopHeartbeats();
     await clock.advance(91 * SECOND);
@@ -70,33 +70,45 @@ describe('in the foreground', () => {
   });
 
   test('does not publish for heartbeats', async () => {
-    const { phone, clock } = await startPairedPhone();
+    const { phone, clock } = await startPublishedPhone();
     expect(await countPublications(phone, () => clock.advance(100 * SECOND))).toBe(0);
   });
 
+  test('publishes a burst of changes once', async () => {
+    const { phone, share, clock } = await startPublishedPhone();
+    const publicationCount = await countPublications(phone, async () => {
+      for (const status of ['video', 'audio', 'free']) {
+        share.reportStatus(status);
+        await clock.advance(10);
+      }
+      await clock.advance(SECOND);
+    });
+    expect(publicationCount).toBe(1);
+  });
+
   test('retries a failed publication', async () => {
-    const { phone, share, clock } = await startPairedPhone();
+    const { phone, share, clock } = await startPublishedPhone();
     failNextPublication(phone);
     share.reportStatus('video');
-    await clock.advance(5 * SECOND);
+    await clock.advance(6 * SECOND);
     expect(getLamps(phone)).toEqual(['Kitchen video-lit']);
   });
 
   test('does not light an outdated status', async () => {
-    const { phone, share } = await startPairedPhone();
+    const { phone, share } = await startPublishedPhone();
     await revealMissedChange(phone, share);
     expect(getLamps(phone)).toEqual(['Kitchen free-outline']);
   });
 
   test('keeps a confirmed status lit when the clock is set', async () => {
-    const { phone } = await startPairedPhone();
+    const { phone } = await startPublishedPhone();
     phone.options.clockSkewMs = -HOUR;
     await phone.controls.sendWidgetEvent({ type: 'clockChange' });
     expect(getLamps(phone)).toEqual(['Kitchen free-lit']);
   });
 
   test('follows a change of language', async () => {
-    const { phone } = await startPairedPhone();
+    const { phone } = await startPublishedPhone();
     phone.options.languageTags = ['fr-FR'];
     await phone.setSystemState({ isLocked: true });
     expect(getFrame(phone).items[0].label).toBe('Pas en appel');
@@ -105,13 +117,13 @@ describe('in the foreground', () => {
 
 describe('in the background', () => {
   async function startLockedPhone() {
-    const context = await startPairedPhone();
+    const context = await startPublishedPhone();
     await context.phone.setSystemState({ isLocked: true });
     return context;
   }
 
   test('counts the age from the last heartbeat', async () => {
-    const { phone, clock } = await startPairedPhone();
+    const { phone, clock } = await startPublishedPhone();
     await clock.advance(100 * SECOND);
     await phone.setSystemState({ isLocked: true });
     expect(getFrame(phone).age.receivedAtMs).toBe(clock.getWallTime() - 10 * SECOND);
@@ -157,7 +169,7 @@ describe('in the background', () => {
   });
 
   test('an outdated status stays unlit in a new process', async () => {
-    const { phone, share } = await startPairedPhone();
+    const { phone, share } = await startPublishedPhone();
     await revealMissedChange(phone, share);
     await phone.setSystemState({ isLocked: true });
     await phone.restartApp();
@@ -194,13 +206,13 @@ describe('in the background', () => {
 });
 
 test('the document holds no token', async () => {
-  const { phone } = await startPairedPhone();
+  const { phone } = await startPublishedPhone();
   const [channelToken] = phone.storedSecrets.values();
   expect(JSON.stringify(getDocument(phone))).not.toContain(channelToken);
 });
 
 test('deleting a widget deletes its configuration', async () => {
-  const { phone } = await startPairedPhone();
+  const { phone } = await startPublishedPhone();
   const followIds = [phone.getFollowId('Kitchen')];
   await phone.runtime.glances.saveWidgetConfig({ widgetId: '7', size: 'small', followIds });
   await phone.controls.sendWidgetEvent({ type: 'delete', widgetId: '7' });
@@ -212,7 +224,8 @@ test.each([
   ['Dining room', 'Dining…'],
   ['👩‍💻'.repeat(40), `${'👩‍💻'.repeat(7)}…`],
 ])('the short name of "%s" is "%s"', async (displayName, expected) => {
-  const { phone } = await startPairedPhone();
+  const { phone } = await startPublishedPhone();
   await phone.followNewShare(displayName, 'video');
+  await phone.clock.advance(SECOND);
   expect(getDocument(phone).people[0].shortName).toBe(expected);
 });

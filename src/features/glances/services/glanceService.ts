@@ -13,6 +13,9 @@ const RENEWAL_INTERVAL_MS = 120_000;
 
 const RETRY_DELAY_MS = 5_000;
 
+/** A handshake delivers one status per follow. One publication covers them all. */
+const BATCH_DELAY_MS = 250;
+
 export interface GlanceService {
   /** Publishes even if nothing has changed, in case an earlier redraw was lost. Never rejects. */
   publishDocument(): Promise<void>;
@@ -28,6 +31,7 @@ export function startGlanceService(
   const { device, clock } = dependencies;
   const { follows, presence } = sources;
   const publishTimer = createTimer(clock);
+  const batchTimer = createTimer(clock);
   const widgetConfigs = createWidgetConfigs(device.storage);
   const invalidatedSnapshots = createInvalidatedSnapshots(device.storage, () =>
     follows.getFollows().flatMap(follow => presence.getKnownStatus(follow) ?? []),
@@ -41,6 +45,7 @@ export function startGlanceService(
 
   const publishDocument = createSerialTask(async () => {
     publishTimer.cancel();
+    batchTimer.cancel();
     invalidatedSnapshots.invalidateSnapshots(isFromFuture);
     const document = createGlanceDocument(dependencies, documentSources);
     try {
@@ -56,6 +61,12 @@ export function startGlanceService(
     void publishDocument();
   }
 
+  function handleDataChange(): void {
+    // A timer may never fire in the background.
+    if (!device.lifecycle.isForeground()) requestPublication();
+    else if (!batchTimer.isPending()) batchTimer.start(requestPublication, BATCH_DELAY_MS);
+  }
+
   async function handleWidgetEvent(event: WidgetEvent): Promise<void> {
     if (event.type === 'delete') return widgetConfigs.delete(event.widgetId);
     if (event.type === 'clockChange') invalidatedSnapshots.invalidateSnapshots(() => true);
@@ -65,11 +76,11 @@ export function startGlanceService(
   }
 
   // `people` does not change on a heartbeat.
-  presence.people.subscribe(requestPublication);
+  presence.people.subscribe(handleDataChange);
   presence.onStatusUpdate(() => {
     if (invalidatedSnapshots.invalidateSnapshots(known => known.isOutdated)) requestPublication();
   });
-  follows.state.subscribe(requestPublication);
+  follows.state.subscribe(handleDataChange);
   device.lifecycle.onForegroundChange(requestPublication);
   device.glances.registerEventHandler?.(handleWidgetEvent);
   if (device.lifecycle.isForeground()) requestPublication();

@@ -1,19 +1,45 @@
 import { MAX_FOLLOWS_PER_DEVICE } from '@doorlight/protocol';
-import { ConnectionBanner, usePresenceService, type Person } from '@features/presence';
+import { ConnectionBanner, usePresenceService } from '@features/presence';
 import { AppText } from '@shared/components/AppText';
 import { Banner } from '@shared/components/Banner';
 import { IconButton } from '@shared/components/IconButton';
 import { usePalette } from '@shared/theme/usePalette';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { useStableOrder } from '../hooks/useStableOrder';
 import { summarizePeople } from '../services/summary';
 import { AddPersonButton } from './AddPersonButton';
-import { PersonRow } from './PersonRow';
+import { PersonRow, type PersonRowProps } from './PersonRow';
 
-export interface PeopleListProps {
-  people: Person[];
+const REORDER_TRANSITION = LinearTransition.duration(280);
+
+/** `index` is not drawn: a change of it re-renders this wrapper, which starts the transition. */
+const AnimatedRow = memo(function AnimatedRow({
+  index: _index,
+  ...rowProps
+}: PersonRowProps & { index: number }): ReactElement {
+  return (
+    <Animated.View layout={REORDER_TRANSITION}>
+      <PersonRow {...rowProps} />
+    </Animated.View>
+  );
+});
+
+function Headline(): ReactElement {
+  const { t } = useTranslation();
+  const summary = useStore(usePresenceService().people, ({ people }) => summarizePeople(people, t));
+  return (
+    <AppText headingLevel={2} variant="headline" className="flex-1">
+      {summary}
+    </AppText>
+  );
+}
+
+interface PeopleListProps {
+  followIds: string[];
   selectedFollowId: string | undefined;
   onSelect: (followId: string) => void;
   onRemove: (followId: string) => void;
@@ -21,13 +47,13 @@ export interface PeopleListProps {
 }
 
 export function PeopleList(props: PeopleListProps): ReactElement {
-  const { people, selectedFollowId, onSelect, onRemove, onAdd } = props;
+  const { followIds, selectedFollowId, onSelect, onRemove, onAdd } = props;
   const { t } = useTranslation();
   const palette = usePalette();
   const presence = usePresenceService();
-  const [orderedPeople, setInteraction] = useStableOrder(people);
+  const [orderedIds, setInteraction] = useStableOrder(followIds);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const isAtLimit = people.length >= MAX_FOLLOWS_PER_DEVICE;
+  const isAtLimit = followIds.length >= MAX_FOLLOWS_PER_DEVICE;
 
   async function refreshStatuses(): Promise<void> {
     setIsRefreshing(true);
@@ -59,9 +85,7 @@ export function PeopleList(props: PeopleListProps): ReactElement {
         <View className="min-h-12 justify-center">
           <ConnectionBanner hasPeople>
             <View className="-mr-3 flex-row items-center gap-1">
-              <AppText headingLevel={2} variant="headline" className="flex-1">
-                {summarizePeople(people, t)}
-              </AppText>
+              <Headline />
 
               <IconButton
                 icon="refresh"
@@ -78,12 +102,12 @@ export function PeopleList(props: PeopleListProps): ReactElement {
             message={t('home.limit', { max: MAX_FOLLOWS_PER_DEVICE })}
           />
         )}
-        {orderedPeople.map((person, index) => (
-          <PersonRow
-            key={person.followId}
-            person={person}
+        {orderedIds.map((followId, index) => (
+          <AnimatedRow
+            key={followId}
+            followId={followId}
             index={index}
-            isSelected={person.followId === selectedFollowId}
+            isSelected={followId === selectedFollowId}
             onSelect={onSelect}
             onRemove={onRemove}
             setInteraction={setInteraction}

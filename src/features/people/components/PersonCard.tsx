@@ -2,6 +2,7 @@ import {
   getStatusAppearance,
   hasEnded,
   Lamp,
+  usePerson,
   useStatusText,
   type Person,
 } from '@features/presence';
@@ -14,14 +15,19 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 interface PersonCardProps {
-  person: Person;
+  followId: string;
   isSelected: boolean;
   onPress: () => void;
   onPressedChange: (isPressed: boolean) => void;
   onRemove: () => void;
 }
 
-export function PersonCard(props: PersonCardProps): ReactElement {
+export function PersonCard(props: PersonCardProps): ReactElement | null {
+  const person = usePerson(props.followId);
+  return person ? <CardContent {...props} person={person} /> : null;
+}
+
+function CardContent(props: PersonCardProps & { person: Person }): ReactElement {
   const { person, isSelected, onPress, onPressedChange, onRemove } = props;
   const { t } = useTranslation();
   const { label, timing, sentence } = useStatusText(person);

@@ -1,30 +1,23 @@
-import type { Person } from '@features/presence';
 import { AppText } from '@shared/components/AppText';
 import { Icon } from '@shared/components/Icon';
 import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Animated, { LinearTransition } from 'react-native-reanimated';
 import type { SetInteraction } from '../hooks/useStableOrder';
 import { PersonCard } from './PersonCard';
 
-const REORDER_TRANSITION = LinearTransition.duration(280);
-
-interface PersonRowProps {
-  person: Person;
-  /** Not drawn. A change of index re-renders the row, which starts its layout transition. */
-  index: number;
+export interface PersonRowProps {
+  followId: string;
   isSelected: boolean;
   onSelect: (followId: string) => void;
   onRemove: (followId: string) => void;
   setInteraction: SetInteraction;
 }
 
-/** A PersonCard that can be swiped to reveal Remove, and that animates to its place in the list. */
+/** A PersonCard that can be swiped to reveal Remove. */
 export const PersonRow = memo(function PersonRow(props: PersonRowProps): ReactElement {
-  const { person, isSelected, onSelect, onRemove, setInteraction } = props;
-  const { followId } = person;
+  const { followId, isSelected, onSelect, onRemove, setInteraction } = props;
   const { t } = useTranslation();
   const swipeable = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
@@ -65,24 +58,22 @@ export const PersonRow = memo(function PersonRow(props: PersonRowProps): ReactEl
   );
 
   return (
-    <Animated.View layout={REORDER_TRANSITION}>
-      <Swipeable
-        ref={swipeable}
-        overshootRight={false}
-        renderRightActions={renderRemoveAction}
-        onSwipeableOpenStartDrag={handleSwipeStart}
-        onSwipeableClose={handleSwipeClose}
-      >
-        <PersonCard
-          person={person}
-          isSelected={isSelected}
-          onPress={() => {
-            if (!isSwiped) onSelect(followId);
-          }}
-          onPressedChange={isPressed => setInteraction(`press:${followId}`, isPressed)}
-          onRemove={requestRemoval}
-        />
-      </Swipeable>
-    </Animated.View>
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={renderRemoveAction}
+      onSwipeableOpenStartDrag={handleSwipeStart}
+      onSwipeableClose={handleSwipeClose}
+    >
+      <PersonCard
+        followId={followId}
+        isSelected={isSelected}
+        onPress={() => {
+          if (!isSwiped) onSelect(followId);
+        }}
+        onPressedChange={isPressed => setInteraction(`press:${followId}`, isPressed)}
+        onRemove={requestRemoval}
+      />
+    </Swipeable>
   );
 });

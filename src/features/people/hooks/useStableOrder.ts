@@ -1,46 +1,35 @@
-import type { Person } from '@features/presence';
 import { useAppDependencies } from '@shared/state/appDependencies';
-import { createTimer } from '@shared/time/timer';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
 
-/** Bridges the handover from a touch to the scroll or swipe that it starts, and a double tap. */
-const UNLOCK_DELAY_MS = 600;
+/**
+ * A row shows its new status before it moves. The delay also spans the gap between a touch and the
+ * scroll or swipe that it starts, and merges a burst of changes into one move.
+ */
+const REORDER_DELAY_MS = 400;
 
 export type SetInteraction = (interactionKey: string, isActive: boolean) => void;
 
-/** Returns `people` with live statuses, in an order that is locked during any interaction. */
-export function useStableOrder(people: Person[]): [Person[], SetInteraction] {
+/** Returns `sortedIds` in an order that is locked during any interaction. */
+export function useStableOrder(sortedIds: string[]): [string[], SetInteraction] {
   const { clock } = useAppDependencies();
   const activeInteractionKeys = useRef(new Set<string>());
-  const [unlockTimer] = useState(() => createTimer(clock));
   const [isLocked, setIsLocked] = useState(false);
-
-  const sortedIds = people.map(person => person.followId);
   const [displayedIds, setDisplayedIds] = useState(sortedIds);
-  if (!isLocked && !shallow(displayedIds, sortedIds)) setDisplayedIds(sortedIds);
 
-  const setInteraction = useCallback<SetInteraction>(
-    (interactionKey, isActive) => {
-      const activeKeys = activeInteractionKeys.current;
-      if (isActive) {
-        activeKeys.add(interactionKey);
-        unlockTimer.cancel();
-        setIsLocked(true);
-      } else if (activeKeys.delete(interactionKey) && activeKeys.size === 0) {
-        unlockTimer.start(() => setIsLocked(false), UNLOCK_DELAY_MS);
-      }
-    },
-    [unlockTimer],
-  );
-  useEffect(() => unlockTimer.cancel, [unlockTimer]);
+  useEffect(() => {
+    if (isLocked || shallow(displayedIds, sortedIds)) return undefined;
+    return clock.startTimer(() => setDisplayedIds(sortedIds), REORDER_DELAY_MS);
+  }, [clock, isLocked, displayedIds, sortedIds]);
 
-  function getDisplayIndex({ followId }: Person): number {
-    return displayedIds.includes(followId) ? displayedIds.indexOf(followId) : displayedIds.length;
-  }
+  const setInteraction = useCallback<SetInteraction>((interactionKey, isActive) => {
+    const activeKeys = activeInteractionKeys.current;
+    if (isActive) activeKeys.add(interactionKey);
+    else activeKeys.delete(interactionKey);
+    setIsLocked(activeKeys.size > 0);
+  }, []);
 
-  return [
-    [...people].sort((left, right) => getDisplayIndex(left) - getDisplayIndex(right)),
-    setInteraction,
-  ];
+  const remainingIds = displayedIds.filter(id => sortedIds.includes(id));
+  const addedIds = sortedIds.filter(id => !displayedIds.includes(id));
+  return [[...remainingIds, ...addedIds], setInteraction];
 }

@@ -88,7 +88,14 @@ export function startConnectionManager(
       onConnect: handleConnect,
       onPing: handlePing,
       onFailure: handleFailure,
+      onPairingReplaced: startConnecting,
     });
+  }
+
+  function startConnecting(): void {
+    failureCount = 0;
+    setConnectionState('connecting');
+    void openSession();
   }
 
   function updateConnection(): void {
@@ -97,9 +104,7 @@ export function startConnectionManager(
       closeSession();
       setConnectionState(hasNetwork === false ? 'noNetwork' : 'idle');
     } else if (isStopped()) {
-      failureCount = 0;
-      setConnectionState('connecting');
-      void openSession();
+      startConnecting();
     }
   }
 

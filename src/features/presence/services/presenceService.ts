@@ -7,7 +7,7 @@ import { createStatusStore } from '../store/statusStore';
 import { startConnectionManager, type ConnectionStore } from './connectionManager';
 import { fetchStatuses } from './fetchStatuses';
 
-/** A snapshot with the heartbeat timeout applied to its `status` and `since`. */
+/** A snapshot with the heartbeat timeout applied to its `status`, `since` and `now`. */
 export interface KnownStatus extends StatusSnapshot {
   isConfirmed: boolean;
   /** A heartbeat has revealed a later change, whose status has not arrived. */

@@ -30,19 +30,29 @@ interface SocketSessionOptions {
   onPing(): void;
   /** The session is unusable; the caller must close it. */
   onFailure(): void;
+  /** A subscribed share was paired again; the caller must open a new session. */
+  onPairingReplaced(): void;
 }
 
 /** Opens one socket and applies its events to `statuses`. */
 export function openSocketSession(
   { relay, clock }: AppDependencies,
-  { follows, statuses, pairings, onConnect, onPing, onFailure }: SocketSessionOptions,
+  {
+    follows,
+    statuses,
+    pairings,
+    onConnect,
+    onPing,
+    onFailure,
+    onPairingReplaced,
+  }: SocketSessionOptions,
 ): SocketSession {
   const deadlineTimer = createTimer(clock);
   const heartbeatMonitor = startHeartbeatMonitor(clock, statuses);
   let isConnected = false;
 
   function handleFollowsChange(): void {
-    if (subscriptions.hasReplacedPairing()) onFailure();
+    if (subscriptions.hasReplacedPairing()) onPairingReplaced();
     else if (isConnected) subscriptions.subscribeNewFollows();
   }
 

@@ -1,4 +1,10 @@
-import { statusSchema, timestampSchema, type Heartbeat, type Status } from '@doorlight/protocol';
+import {
+  HEARTBEAT_TIMEOUT_MS,
+  statusSchema,
+  timestampSchema,
+  type Heartbeat,
+  type Status,
+} from '@doorlight/protocol';
 import { z } from 'zod';
 
 /** A smaller change in the clock offset is network jitter; applying it would redraw every row. */
@@ -36,8 +42,10 @@ export function createSnapshot(
   };
 }
 
-/** Applies the heartbeat timeout the way the relay does: `offline` since `lastSeen`. */
+/** After the heartbeat timeout, returns the status that the relay held when it elapsed. */
 export function resolveSnapshot(snapshot: StatusSnapshot): StatusSnapshot {
   if (!snapshot.hasTimedOut) return snapshot;
-  return { ...snapshot, status: 'offline', since: snapshot.lastSeen ?? snapshot.since };
+  const since = snapshot.lastSeen ?? snapshot.since;
+  const now = new Date(Date.parse(since) + HEARTBEAT_TIMEOUT_MS).toISOString();
+  return { ...snapshot, status: 'offline', since, now };
 }

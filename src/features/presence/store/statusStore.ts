@@ -62,7 +62,7 @@ export function createStatusStore(
     receivedAtMs: number,
   ): StatusSnapshot {
     const { snapshot } = getEntry(pairingId);
-    if (snapshot && !isNewerThanSnapshot(status, snapshot)) return snapshot;
+    if (snapshot && !isNewerThanSnapshot(status, resolveSnapshot(snapshot))) return snapshot;
     return createSnapshot(status, receivedAtMs, snapshot);
   }
 

@@ -1,4 +1,4 @@
-import { usePeople, type Person } from '@features/presence';
+import { usePerson, useSortedFollowIds } from '@features/presence';
 import { ScreenFrame } from '@shared/components/ScreenFrame';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { clsx } from 'clsx';
@@ -16,28 +16,25 @@ const SPLIT_LAYOUT_MIN_WIDTH = 720;
 
 type PeopleScreenProps = ScreenProps<'Home' | 'PersonDetail'>;
 
-function findPerson(people: Person[], followId: string | undefined): Person | undefined {
-  return people.find(person => person.followId === followId);
-}
-
-/** Returns the first person, and keeps returning them when the list reorders. */
-function useDefaultPerson(people: Person[]): Person | undefined {
-  const [followId, setFollowId] = useState<string>();
-  const person = findPerson(people, followId) ?? people[0];
-  if (person?.followId !== followId) setFollowId(person?.followId);
-  return person;
+/** Returns the first followId, and keeps returning it when the list reorders. */
+function useDefaultFollowId(followIds: string[]): string | undefined {
+  const [storedId, setStoredId] = useState<string>();
+  const followId = followIds.find(id => id === storedId) ?? followIds[0];
+  if (followId !== storedId) setStoredId(followId);
+  return followId;
 }
 
 function PeoplePanes({ navigation, route }: PeopleScreenProps): ReactElement {
-  const people = usePeople();
+  const followIds = useSortedFollowIds();
   const isSplit = useWindowDimensions().width >= SPLIT_LAYOUT_MIN_WIDTH;
   const isHomeRoute = route.name === 'Home';
   const [removalFollowId, setRemovalFollowId] = useState<string>();
 
-  const defaultPerson = useDefaultPerson(people);
-  const selectedPerson = findPerson(people, route.params?.followId);
-  const detailPerson = isSplit ? (selectedPerson ?? defaultPerson) : selectedPerson;
-  const removalPerson = findPerson(people, removalFollowId);
+  const defaultFollowId = useDefaultFollowId(followIds);
+  const defaultPerson = usePerson(isSplit ? defaultFollowId : undefined);
+  const selectedPerson = usePerson(route.params?.followId);
+  const detailPerson = selectedPerson ?? defaultPerson;
+  const removalPerson = usePerson(removalFollowId);
   const isDetailOnly = !isSplit && detailPerson !== undefined;
 
   const selectPerson = useCallback(
@@ -66,12 +63,12 @@ function PeoplePanes({ navigation, route }: PeopleScreenProps): ReactElement {
     <View className="flex-1 flex-row">
       {(isHomeRoute || isSplit) && (
         <View className={clsx('flex-1', isDetailOnly && 'hidden', detailPerson && 'max-w-[440px]')}>
-          <HomeHeader hasPeople={people.length > 0} />
-          {people.length === 0 ? (
+          <HomeHeader hasPeople={followIds.length > 0} />
+          {followIds.length === 0 ? (
             <EmptyHome onAdd={openScan} />
           ) : (
             <PeopleList
-              people={people}
+              followIds={followIds}
               selectedFollowId={detailPerson?.followId}
               onSelect={selectPerson}
               onRemove={setRemovalFollowId}
