@@ -1,6 +1,14 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { DesktopClient } from '../../../dev/desktop/desktopClient';
-import type { SystemState } from '../../../dev/phone/simulatedSystem';
+import type { StoreApi } from 'zustand/vanilla';
+
+// Declared here because importing dev/phone would load React Native's globals into Node code.
+type SystemState = Record<string, unknown>;
+declare global {
+  interface Window {
+    phoneControls: { state: StoreApi<SystemState>; openUrl(url: string): Promise<void> };
+  }
+}
 
 /** Operates /phone.html as a user does. Locators match only the screen that is on top. */
 export class PhonePage {
@@ -40,16 +48,16 @@ export class PhonePage {
     await expect(this.getRow(displayName).getByTestId(`lamp-${lamp}`)).toBeVisible({ timeout });
   }
 
-  async setSystemState(changes: Partial<SystemState>) {
-    await this.page.evaluate(state => window.phoneControls?.state.setState(state), changes);
+  async setSystemState(changes: SystemState) {
+    await this.page.evaluate(state => window.phoneControls.state.setState(state), changes);
   }
 
   getSystemState(): Promise<SystemState> {
-    return this.page.evaluate(() => window.phoneControls!.state.getState());
+    return this.page.evaluate(() => window.phoneControls.state.getState());
   }
 
   async openUrl(url: string) {
-    await this.page.evaluate(link => window.phoneControls?.openUrl(link), url);
+    await this.page.evaluate(link => window.phoneControls.openUrl(link), url);
   }
 
   async saveName(displayName: string) {
