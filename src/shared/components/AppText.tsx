@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorToken } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
@@ -23,7 +23,7 @@ interface AppTextProps extends TextProps {
   headingLevel?: 1 | 2;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   headingLevel,
@@ -40,4 +40,4 @@ export function AppText({
       style={[{ color: palette[color] }, style]}
     />
   );
-}
+});

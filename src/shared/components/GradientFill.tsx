@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
 import type { ColorToken } from '../theme/tokens';
@@ -30,7 +30,11 @@ interface LinearFillProps {
 }
 
 /** Fills its parent, behind the parent's other children. */
-export function LinearFill({ from, to, direction }: LinearFillProps): ReactElement {
+export const LinearFill = memo(function LinearFill({
+  from,
+  to,
+  direction,
+}: LinearFillProps): ReactElement {
   const palette = usePalette();
   const gradientId = useId();
   return (
@@ -41,7 +45,7 @@ export function LinearFill({ from, to, direction }: LinearFillProps): ReactEleme
       </LinearGradient>
     </Fill>
   );
-}
+});
 
 interface GlowFillProps {
   color: ColorToken;

@@ -1,5 +1,5 @@
 import { MaterialIcons } from '@react-native-vector-icons/material-icons/static';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import type { ColorToken } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 
@@ -12,6 +12,6 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control or text carries the accessible name. */
-export function Icon({ name, color, size = 24 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, color, size = 24 }: IconProps): ReactElement {
   return <MaterialIcons aria-hidden name={name} size={size} color={usePalette()[color]} />;
-}
+});

@@ -49,6 +49,8 @@ export function openSocketSession(
 ): SocketSession {
   const deadlineTimer = createTimer(clock);
   const heartbeatMonitor = startHeartbeatMonitor(clock, statuses);
+  const batchTimer = createTimer(clock);
+  const batchedStatuses: [pairingId: string, status: Status][] = [];
   let isConnected = false;
 
   function handleFollowsChange(): void {
@@ -69,11 +71,21 @@ export function openSocketSession(
     onPing();
   }
 
+  function applyBatchedStatuses(): void {
+    for (const [pairingId, status] of batchedStatuses.splice(0)) {
+      statuses.applySocketStatus(pairingId, status);
+    }
+  }
+
   function handleStatus(status: Status): void {
     const pairingId = subscriptions.getPairingId(status.shareId);
     if (!pairingId) return;
     heartbeatMonitor.observeRelayTime(status.now);
-    statuses.applySocketStatus(pairingId, status);
+    batchedStatuses.push([pairingId, status]);
+
+    // A handshake's statuses are drawn in one render. A lit lamp never waits for its change.
+    if (statuses.state.getState()[pairingId]?.isConfirmed) applyBatchedStatuses();
+    else if (!batchTimer.isPending()) batchTimer.start(applyBatchedStatuses, 0);
   }
 
   function handleHeartbeat(heartbeat: Heartbeat): void {
@@ -114,6 +126,7 @@ export function openSocketSession(
     close() {
       unsubscribeFromFollows();
       deadlineTimer.cancel();
+      batchTimer.cancel();
       heartbeatMonitor.stop();
       subscriptions.stop();
       socket.close();

@@ -48,11 +48,12 @@ describe('event order', () => {
   });
 
   it('does not confirm a late status that is below the seq of a heartbeat', async () => {
-    const { phone, socket, events } = await bufferReports('free', 'video', 'video');
+    const { phone, socket, events, clock } = await bufferReports('free', 'video', 'video');
     const [freeStatus, , videoHeartbeat] = events;
 
     socket.deliverEvent(videoHeartbeat);
     socket.deliverEvent(freeStatus);
+    await clock.advance();
 
     expect(phone.getLamp('Kitchen')).toBe('free-outline');
   });
