@@ -65,18 +65,22 @@ class Simulation {
   }
 
   /** Reports `statuses`, then delivers the events at `eventIndexes`; the others are lost. */
-  reportOverFaultyLink(index, statuses, eventIndexes) {
+  async reportOverFaultyLink(index, statuses, eventIndexes) {
     for (const socket of this.relay.getOpenSockets()) {
       this.faultySockets.add(socket);
       socket.isBuffering = true;
       for (const status of statuses) this.reportStatus(index, status);
-      socket.isBuffering = false;
 
       const events = socket.bufferedEvents.splice(0);
       for (const event of eventIndexes.flatMap(eventIndex => events[eventIndex] ?? [])) {
         socket.deliverEvent(event);
+        await this.advanceTime(0);
         assertLitLampsAreConfirmed(this);
       }
+
+      // The responses to any new subscriptions arrive last.
+      socket.isBuffering = false;
+      for (const event of socket.bufferedEvents.splice(0)) socket.deliverEvent(event);
     }
   }
 }
