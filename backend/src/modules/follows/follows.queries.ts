@@ -1,8 +1,10 @@
-import { CLAIM_REPEAT_WINDOW_MS } from '@doorlight/protocol';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { CLAIM_REPEAT_WINDOW_MS, type Viewer } from '@doorlight/protocol';
+import { and, eq, not, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { equalsAny, type Orm } from '../../database/database';
 import { follows, pairingCodes, type ClaimRefusal } from '../../database/schema';
 import { publishViewersEvent } from '../../events/shareEvents';
+import { MultiMap } from '../../utils/multiMap';
+import { formatTimestamp } from '../../utils/time';
 
 interface EndFollowsOptions {
   shareId: string;
@@ -13,9 +15,39 @@ interface EndFollowsOptions {
 }
 
 /** Matches follows whose token was not collected in time. They count as deleted until purged. */
-export function isFollowExpired(nowMs: number): SQL {
-  const cutoffMs = nowMs - CLAIM_REPEAT_WINDOW_MS;
+export function isFollowExpired(nowMs: number | Placeholder): SQL {
+  const cutoffMs = sql`${nowMs}::bigint - ${CLAIM_REPEAT_WINDOW_MS}`;
   return sql`(not ${follows.isTokenCollected} and ${follows.createdAtMs} < ${cutoffMs})`;
+}
+
+/** The returned function reads the viewers of each share, oldest first. */
+export function prepareViewerQuery(
+  orm: Orm,
+): (shareIds: string[], nowMs: number) => Promise<MultiMap<string, Viewer>> {
+  const query = orm
+    .select()
+    .from(follows)
+    .where(
+      and(
+        equalsAny(follows.shareId, sql.placeholder('shareIds')),
+        not(isFollowExpired(sql.placeholder('nowMs'))),
+      ),
+    )
+    .orderBy(follows.createdAtMs, follows.id)
+    .prepare('select_viewers');
+  return async (shareIds, nowMs) => {
+    const rows = await query.execute({ shareIds, nowMs });
+    const viewersByShareId = new MultiMap<string, Viewer>();
+    for (const follow of rows) {
+      viewersByShareId.add(follow.shareId, {
+        viewerId: follow.id,
+        state: follow.state,
+        check: follow.checkDigits,
+        createdAt: formatTimestamp(follow.createdAtMs),
+      });
+    }
+    return viewersByShareId;
+  };
 }
 
 /**

@@ -8,28 +8,29 @@ import type {
 import { and, eq, not, type SQL } from 'drizzle-orm';
 import type { RelayContext } from '../../context';
 import { Batcher } from '../../database/batcher';
-import { equalsAny } from '../../database/database';
 import { follows } from '../../database/schema';
 import { publishViewersEvent } from '../../events/shareEvents';
-import { MultiMap } from '../../utils/multiMap';
+import type { MultiMap } from '../../utils/multiMap';
 import { RelayError } from '../../utils/relayError';
-import { formatTimestamp } from '../../utils/time';
 import { formatStatus } from '../reports/reports.rules';
 import { runWithShareLock } from '../shares/shares.queries';
 import type { TokenService } from '../tokens/tokens.service';
-import { endFollows, isFollowExpired } from './follows.queries';
+import { endFollows, isFollowExpired, prepareViewerQuery } from './follows.queries';
 
 export function createUnknownViewerError(): RelayError {
   return new RelayError('not_found', 'The viewerId does not match a viewer of this share.');
 }
 
 export class FollowService {
-  private readonly viewerBatcher = new Batcher((ids: string[]) => this.selectViewers(ids));
+  private readonly viewerBatcher: Batcher<string, MultiMap<string, Viewer>>;
 
   constructor(
     private readonly context: RelayContext,
     private readonly tokens: TokenService,
-  ) {}
+  ) {
+    const selectViewers = prepareViewerQuery(context.database.orm);
+    this.viewerBatcher = new Batcher(shareIds => selectViewers(shareIds, context.clock.now()));
+  }
 
   async getStatuses(credentials: DeviceCredentials): Promise<StatusesResponse> {
     const grantsByShareId = await this.tokens.authorizeFollows(credentials);
@@ -76,24 +77,5 @@ export class FollowService {
 
   private matchViewer(viewerId: string): SQL | undefined {
     return and(eq(follows.id, viewerId), not(isFollowExpired(this.context.clock.now())));
-  }
-
-  private async selectViewers(shareIds: string[]): Promise<MultiMap<string, Viewer>> {
-    const { clock, database } = this.context;
-    const rows = await database.orm
-      .select()
-      .from(follows)
-      .where(and(equalsAny(follows.shareId, shareIds), not(isFollowExpired(clock.now()))))
-      .orderBy(follows.createdAtMs, follows.id);
-    const viewersByShareId = new MultiMap<string, Viewer>();
-    for (const follow of rows) {
-      viewersByShareId.add(follow.shareId, {
-        viewerId: follow.id,
-        state: follow.state,
-        check: follow.checkDigits,
-        createdAt: formatTimestamp(follow.createdAtMs),
-      });
-    }
-    return viewersByShareId;
   }
 }
