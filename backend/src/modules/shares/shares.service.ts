@@ -10,7 +10,7 @@ import { eraseShare, runWithShareLock } from './shares.queries';
 
 /** An authenticated owner, for the duration of one request or one socket. */
 export interface OwnerSession {
-  /** The row as this session last read or wrote it. */
+  /** The row as it was last read or written for this owner. */
   share: Share;
 }
 

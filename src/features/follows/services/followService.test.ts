@@ -1,5 +1,5 @@
 import { DAY, SECOND } from '../../../../test/support/testClock';
-import { startPairedPhone, startTestPhone } from '../../../../test/support/testPhone';
+import { startPairedPhone } from '../../../../test/support/testPhone';
 
 describe('revocation of one of 15 follows', () => {
   async function followFifteenShares() {
