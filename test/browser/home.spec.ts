@@ -57,6 +57,8 @@ test('rows update but do not move under a finger', async ({ phone, page, context
 
   await studio.reportStatus('video');
   await phone.expectLamp('Studio', 'video-lit');
+  // Longer than the reorder delay.
+  await page.waitForTimeout(1_000);
   expect(await phone.getRows().first().innerText()).toContain('Kitchen');
 
   await session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
