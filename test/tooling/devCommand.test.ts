@@ -1,18 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 import { createTemporaryDatabase } from '../support/database';
+import { findFreePort } from '../support/freePort';
 
 jest.setTimeout(120_000);
-
-async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 function startDevCommand(environment) {
   return spawn('npm', ['run', '--silent', 'dev'], {

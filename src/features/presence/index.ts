@@ -14,6 +14,6 @@ export {
   type KnownStatus,
   type PresenceService,
 } from './services/presenceService';
-export { getStatusAppearance, type StatusAppearance } from './services/statusAppearance';
+export { getStatusAppearance } from './services/statusAppearance';
 export { describeStatus } from './services/statusText';
-export { hasEnded, isOnCall, RANK_BY_STATUS, type Person, type PersonStatus } from './store/person';
+export { hasEnded, isOnCall, RANK_BY_STATUS, type Person } from './store/person';

@@ -53,7 +53,10 @@ export function startStatusAlerts(
   async function updateFollowAlert(follow: Follow): Promise<number | undefined> {
     const known = presence.getKnownStatus(follow);
     if (!known) return undefined;
-    if (known.isOutdated) return void (await notifications.withdrawNotification(follow.id));
+    if (known.isOutdated) {
+      await notifications.withdrawNotification(follow.id);
+      return undefined;
+    }
 
     const previousState = stateByFollowId.get(follow.id);
     const decision = decideAlert(previousState, observeStatus(follow, known));

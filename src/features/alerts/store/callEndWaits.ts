@@ -24,11 +24,12 @@ export function createCallEndWaits({ device, clock }: AppDependencies): CallEndW
 
   function loadUnexpiredWaits(): void {
     const nowMs = clock.getWallTime();
+    const waits: Record<string, number> = {};
     for (const [followId, expiresAtMs] of Object.entries(records.readAll())) {
       if (expiresAtMs <= nowMs) records.delete(followId);
+      else waits[followId] = expiresAtMs;
     }
 
-    const waits = records.readAll();
     const expiryTimes = Object.values(waits);
     if (expiryTimes.length === 0) expiryTimer.cancel();
     else expiryTimer.start(loadUnexpiredWaits, Math.min(...expiryTimes) - nowMs);
