@@ -1,5 +1,14 @@
+const { version: babelRuntimeVersion } = require('@babel/runtime/package.json');
+
+const reactNativePresetOptions = {
+  // Without a version, Babel copies its newer helpers into every module that uses one.
+  enableBabelRuntime: babelRuntimeVersion,
+  // Keeps classes, which Hermes V1 runs natively. The default profile also targets legacy Hermes.
+  unstable_transformProfile: 'hermes-stable',
+};
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  presets: [['module:@react-native/babel-preset', reactNativePresetOptions], 'nativewind/babel'],
   plugins: [
     [
       'module-resolver',

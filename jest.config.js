@@ -16,7 +16,7 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
       transform: { ...nativePreset.transform, '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native|@react-navigation|@notifee|@sayem314|nativewind))',
+        'node_modules/(?!(@?react-native|@react-navigation|@notifee|@sayem314|nativewind|qr/))',
       ],
     },
     {

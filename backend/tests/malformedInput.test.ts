@@ -69,6 +69,11 @@ describe('HTTP', () => {
     );
   });
 
+  test('an `order` that overflows to Infinity is refused', async () => {
+    const body = '{"status":"free","order":1e999}';
+    expectRefusal(await api.sendAsOwner(share, 'put', '/status', body), 400, 'invalid_request');
+  });
+
   test('any path parameter is refused', () =>
     fc.assert(
       fc.asyncProperty(

@@ -22,6 +22,7 @@ test.each([
   ['PORT', 'http'],
   ['PORT', '70000'],
   ['RATE_LIMIT_SCALE', '0'],
+  ['RATE_LIMIT_SCALE', 'Infinity'],
   ['TRUST_PROXY', 'true'],
   ['TRUST_PROXY', '1'],
 ])('%s=%s is refused by name', (name, value) => {

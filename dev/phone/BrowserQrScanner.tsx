@@ -1,6 +1,6 @@
 import type { QrScannerProps } from '@shared/device/deviceServices';
-import jsQR from 'jsqr';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { decodeQrImage } from '../../src/device/scanner/decodeQrImage';
 
 const DECODE_INTERVAL_MS = 200;
 
@@ -26,12 +26,12 @@ export async function checkCameraPermission(): Promise<boolean> {
   return (await navigator.permissions.query({ name: 'camera' })).state === 'granted';
 }
 
-function decodeFrame(video: HTMLVideoElement): string | undefined {
+function decodeFrame(video: HTMLVideoElement): string | null {
   const { videoWidth: width, videoHeight: height } = video;
   const context = width > 0 && new OffscreenCanvas(width, height).getContext('2d');
-  if (!context) return undefined;
+  if (!context) return null;
   context.drawImage(video, 0, 0);
-  return jsQR(context.getImageData(0, 0, width, height).data, width, height)?.data;
+  return decodeQrImage(context.getImageData(0, 0, width, height));
 }
 
 export function BrowserQrScanner({ isActive, onDecode, onError }: QrScannerProps): ReactElement {

@@ -12,11 +12,11 @@ export const crashErrorTypeSchema = z.enum([
   'Other',
 ]);
 
+const MAX_INT32 = 2 ** 31 - 1;
+const coordinateSchema = z.number().int().min(0).max(MAX_INT32);
+
 /** A position in the release bundle; the release's source map resolves it to a function. */
-const stackFrameSchema = z.object({
-  line: z.int32().nonnegative(),
-  column: z.int32().nonnegative(),
-});
+const stackFrameSchema = z.object({ line: coordinateSchema, column: coordinateSchema });
 
 const versionSchema = z.string().regex(/^\d{1,4}(\.\d{1,4}){0,3}$/, 'must be dotted digits');
 

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { identifierSchema, timestampSchema, tokenSchema } from './fields';
+import {
+  finiteNumberSchema,
+  identifierSchema,
+  safeIntegerSchema,
+  timestampSchema,
+  tokenSchema,
+} from './fields';
 import { DEFAULT_CODE_TTL_SECONDS, MAX_CODE_TTL_SECONDS } from './limits';
 import { checkDigitsSchema } from './phone';
 import { callStatusSchema, seqSchema } from './status';
@@ -18,7 +24,7 @@ export const desktopAuthSchema = ownerCredentialsSchema.extend({
 
 export const reportRequestSchema = z.object({
   status: callStatusSchema,
-  order: z.number().optional(),
+  order: finiteNumberSchema.optional(),
 });
 export type ReportRequest = z.infer<typeof reportRequestSchema>;
 
@@ -31,7 +37,7 @@ export const codeRequestSchema = z.object({
 });
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
-export const codeResponseSchema = z.object({ url: z.string(), exp: z.number().int() });
+export const codeResponseSchema = z.object({ url: z.string(), exp: safeIntegerSchema });
 export type CodeResponse = z.infer<typeof codeResponseSchema>;
 
 export const viewerSchema = z.object({

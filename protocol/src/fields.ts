@@ -8,4 +8,9 @@ export const identifierSchema = z
 /** Only the length is checked, because a token is opaque to clients. */
 export const tokenSchema = z.string().min(1).max(256);
 
-export const timestampSchema = z.iso.datetime();
+export const timestampSchema = z.string().datetime();
+
+/** `z.number()` accepts Infinity, which is what JSON.parse returns for 1e999. */
+export const finiteNumberSchema = z.number().finite();
+
+export const safeIntegerSchema = z.number().int().safe();

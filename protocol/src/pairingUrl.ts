@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { identifierSchema } from './fields';
+import { identifierSchema, safeIntegerSchema } from './fields';
 
 export const URL_SCHEME = 'doorlight';
 export const PAIRING_VERSION = 1;
@@ -9,7 +9,7 @@ export const pairingPayloadSchema = z.object({
   shareId: identifierSchema,
   claim: identifierSchema,
   /** Epoch seconds on the relay's clock. */
-  exp: z.number().int().positive(),
+  exp: safeIntegerSchema.positive(),
 });
 export type PairingPayload = z.infer<typeof pairingPayloadSchema>;
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { identifierSchema, timestampSchema } from './fields';
+import { identifierSchema, safeIntegerSchema, timestampSchema } from './fields';
 import { HEARTBEAT_TIMEOUT_MS } from './limits';
 
 export const callStatusSchema = z.enum(['video', 'audio', 'free', 'offline']);
 export type CallStatus = z.infer<typeof callStatusSchema>;
 
-export const seqSchema = z.number().int().nonnegative();
+export const seqSchema = safeIntegerSchema.nonnegative();
 
 export const statusSchema = z.object({
   shareId: identifierSchema,

@@ -10,11 +10,10 @@ export interface BuildSettings {
 const ORIGIN_PATTERN = /^https?:\/\/([a-z\d.-]+|\[[a-f\d:]+\])(:\d{1,5})?\/?$/;
 
 const debugRelayUrlSchema = z
-  .string('is not set; set it in the environment or in .env (see .env.example)')
+  .string({ message: 'is not set; set it in the environment or in .env (see .env.example)' })
   .trim()
   .toLowerCase()
-  .regex(ORIGIN_PATTERN, 'must be an origin with no path, such as https://relay.example.com')
-  .overwrite(url => url.replace(/\/$/, ''));
+  .regex(ORIGIN_PATTERN, 'must be an origin with no path, such as https://relay.example.com');
 
 const relayUrlSchemas = {
   debug: debugRelayUrlSchema,
@@ -27,5 +26,5 @@ export function parseBuildSettings(
 ): BuildSettings {
   const result = relayUrlSchemas[buildType].safeParse(variables.RELAY_URL);
   if (!result.success) throw new Error(`RELAY_URL ${result.error.issues[0]?.message}`);
-  return { relayUrl: result.data };
+  return { relayUrl: result.data.replace(/\/$/, '') };
 }

@@ -1,5 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import {
+  extendZodWithOpenApi,
   OpenApiGeneratorV31,
   OpenAPIRegistry,
   type ResponseConfig,
@@ -33,9 +34,10 @@ function describeResponses(operation: Operation): Record<string, ResponseConfig>
   if (operation.token) errorCodes.push('unauthorized');
   for (const status of new Set(errorCodes.map(code => HTTP_STATUS_BY_ERROR_CODE[code]))) {
     const codes = errorCodes.filter(code => HTTP_STATUS_BY_ERROR_CODE[code] === status);
+    const codeSchema = z.enum(codes as [ErrorCode, ...ErrorCode[]]);
     responses[status] = {
       description: codes.join(', '),
-      content: describeJson(errorResponseSchema.extend({ code: z.enum(codes) })),
+      content: describeJson(errorResponseSchema.extend({ code: codeSchema })),
     };
   }
   return responses;
@@ -59,6 +61,7 @@ function describeRoute(operation: Operation): RouteConfig {
 }
 
 export function createOpenApiDocument(): object {
+  extendZodWithOpenApi(z);
   const registry = new OpenAPIRegistry();
   for (const token of ['ownerToken', 'channelToken']) {
     registry.registerComponent('securitySchemes', token, { type: 'http', scheme: 'bearer' });

@@ -26,16 +26,16 @@ function addDefaultUser(databaseUrl: string, pgUser: string | undefined): string
 
 const settingsSchema = z.object({
   DATABASE_URL: z
-    .string('is required, for example postgresql://user:password@localhost/doorlight')
+    .string({ message: 'is required, for example postgresql://user:password@localhost/doorlight' })
     .regex(/^postgres(ql)?:\/\//, 'must start with postgresql://'),
   HOST: z.string().default(LOOPBACK_HOST),
   PORT: portSchema.default(4000),
-  RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
+  RATE_LIMIT_SCALE: z.coerce.number().finite().positive().default(1),
   TRUST_PROXY: z
     .string()
     .transform(list => list.split(/[\s,]+/).filter(Boolean))
     .refine(isAddressList, 'must list IP addresses, CIDR ranges, "loopback" or "uniquelocal"')
-    .default([]),
+    .default(''),
   METRICS_HOST: z.string().default(LOOPBACK_HOST),
   METRICS_PORT: portSchema.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),

@@ -1,4 +1,4 @@
-import type { ZodError, ZodType } from 'zod';
+import type { ZodError, ZodType, ZodTypeDef } from 'zod';
 import { RelayError } from './relayError';
 
 /** Names the first invalid field, or `inputName` when the input as a whole is invalid. */
@@ -7,7 +7,7 @@ export function formatIssue({ issues: [issue] }: ZodError, inputName: string): s
 }
 
 export function parseInput<Value>(
-  schema: ZodType<Value>,
+  schema: ZodType<Value, ZodTypeDef, unknown>,
   input: unknown,
   inputName: string = 'body',
 ): Value {

@@ -5,11 +5,11 @@ import type { QrScannerProps } from '@shared/device/deviceServices';
 import { decodeSnapshot } from './decodeSnapshot';
 
 /** The idle time between decodes, in which the JavaScript thread handles touches. */
-const SCAN_DELAY_MS = 200;
+const SCAN_DELAY_MS = 100;
 /** Snapshots fail until the preview starts. After 10 s the camera counts as broken. */
 const MAX_CONSECUTIVE_FAILURES = 10_000 / SCAN_DELAY_MS;
 
-/** The Android scanner: jsQR decodes snapshots, because ML Kit sends usage data to Google. */
+/** The Android scanner. It decodes in JavaScript, because ML Kit sends usage data to Google. */
 export function SnapshotQrScanner({ isActive, onDecode, onError }: QrScannerProps): ReactElement {
   const cameraRef = useRef<CameraRef>(null);
   const pendingDecodeRef = useRef<Promise<string | null> | null>(null);

@@ -68,6 +68,19 @@ test.each([
   expect(await decodeSnapshot(createCameraWithCode(scene))).toBe(PAIRING_URL);
 });
 
+test('decodes without TextDecoder, which Hermes lacks', async () => {
+  const camera = createCameraWithCode({
+    width: 720,
+    height: 720,
+    moduleColor: NAVY,
+    backgroundColor: WHITE,
+  });
+  const decodeText = jest.spyOn(TextDecoder.prototype, 'decode');
+
+  expect(await decodeSnapshot(camera)).toBe(PAIRING_URL);
+  expect(decodeText).not.toHaveBeenCalled();
+});
+
 test('resolves null when no code is in view', async () => {
   expect(await decodeSnapshot(createCamera(720, 1280, () => WHITE))).toBeNull();
 });

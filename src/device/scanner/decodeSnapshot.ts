@@ -1,6 +1,6 @@
-import jsQR from 'jsqr';
 import type { Image } from 'react-native-nitro-image';
 import type { CameraRef } from 'react-native-vision-camera';
+import { decodeQrImage } from './decodeQrImage';
 
 /** Gives about 3 pixels a module to a pairing code that spans a third of the preview. */
 const DECODE_SIZE_PX = 400;
@@ -22,15 +22,15 @@ export async function decodeSnapshot(
     const cropped = await snapshot.cropAsync(left, top, left + size, top + size);
     images.push(cropped);
 
-    // One bilinear step skips pixels. Two average out sensor noise, on which jsQR is very slow.
+    // One bilinear step skips pixels. Two average out sensor noise.
     const oversampled = await cropped.resizeAsync(2 * DECODE_SIZE_PX, 2 * DECODE_SIZE_PX);
     images.push(oversampled);
     const resized = await oversampled.resizeAsync(DECODE_SIZE_PX, DECODE_SIZE_PX);
     images.push(resized);
 
-    // An ARGB_8888 bitmap is laid out in memory as RGBA, which is the order that jsQR reads.
+    // An ARGB_8888 bitmap is laid out in memory as RGBA.
     const { buffer, width, height } = await resized.toRawPixelDataAsync();
-    return jsQR(new Uint8ClampedArray(buffer), width, height)?.data ?? null;
+    return decodeQrImage({ data: new Uint8Array(buffer), width, height });
   } finally {
     images.forEach(image => image.dispose());
   }

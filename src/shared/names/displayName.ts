@@ -18,12 +18,15 @@ export function countNameCharacters(text: string): number {
   return countGraphemes(normalizeName(text));
 }
 
+function isWithinLimit(name: string): boolean {
+  return name.length <= MAX_NAME_CODE_UNITS && countGraphemes(name) <= MAX_NAME_LENGTH;
+}
+
 export type NameError = 'blank' | 'tooLong';
 
 /** Each issue's message is a NameError. */
 export const displayNameSchema = z
   .string()
-  .overwrite(normalizeName)
-  .regex(VISIBLE_CHARACTER, 'blank')
-  .max(MAX_NAME_CODE_UNITS, { error: 'tooLong', abort: true })
-  .refine(name => countGraphemes(name) <= MAX_NAME_LENGTH, 'tooLong');
+  .transform(normalizeName)
+  .refine(name => VISIBLE_CHARACTER.test(name), 'blank')
+  .refine(isWithinLimit, 'tooLong');

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { safeIntegerSchema } from '@doorlight/protocol';
 import type { KeyValueStorage } from '../device/storage';
 import { createStoredRecord } from './records';
 
@@ -14,7 +14,7 @@ export function migrateStorage(
   storage: KeyValueStorage,
   migrations: StorageMigration[] = STORAGE_MIGRATIONS,
 ): void {
-  const versionRecord = createStoredRecord(storage, 'formatVersion', z.int().positive());
+  const versionRecord = createStoredRecord(storage, 'formatVersion', safeIntegerSchema.positive());
   let version = versionRecord.read() ?? INITIAL_FORMAT_VERSION;
   versionRecord.write(version);
 

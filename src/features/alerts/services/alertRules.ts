@@ -1,4 +1,4 @@
-import { callStatusSchema, type CallStatus } from '@doorlight/protocol';
+import { callStatusSchema, finiteNumberSchema, type CallStatus } from '@doorlight/protocol';
 import { isOnCall } from '@features/presence';
 import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
@@ -23,8 +23,8 @@ export const alertStateSchema = z.object({
   settledStatus: callStatusSchema,
   /** `observedStatus` arrived after a reconnect or an outage. */
   isChangeSilent: z.boolean(),
-  lastSeenMs: z.number(),
-  lastSoundMs: z.number(),
+  lastSeenMs: finiteNumberSchema,
+  lastSoundMs: finiteNumberSchema,
 });
 export type AlertState = z.infer<typeof alertStateSchema>;
 

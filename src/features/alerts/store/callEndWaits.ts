@@ -1,8 +1,8 @@
+import { finiteNumberSchema } from '@doorlight/protocol';
 import type { AppDependencies } from '@shared/state/appDependencies';
 import { createRecordCollection } from '@shared/storage/records';
 import { createTimer } from '@shared/time/timer';
 import { millisecondsInHour } from 'date-fns/constants';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 /** Bounds the battery cost of a wait that the user forgot. */
@@ -18,7 +18,7 @@ export interface CallEndWaits {
 }
 
 export function createCallEndWaits({ device, clock }: AppDependencies): CallEndWaits {
-  const records = createRecordCollection(device.storage, 'callEndWait', z.number());
+  const records = createRecordCollection(device.storage, 'callEndWait', finiteNumberSchema);
   const state = createStore<Record<string, number>>(() => ({}));
   const expiryTimer = createTimer(clock);
 

@@ -1,4 +1,8 @@
-import { CLAIM_REPEAT_WINDOW_MS, pairingPayloadSchema } from '@doorlight/protocol';
+import {
+  CLAIM_REPEAT_WINDOW_MS,
+  finiteNumberSchema,
+  pairingPayloadSchema,
+} from '@doorlight/protocol';
 import type { FollowService } from '@features/follows';
 import type { AppDependencies } from '@shared/state/appDependencies';
 import { createStoredRecord, type StoredRecord } from '@shared/storage/records';
@@ -8,7 +12,7 @@ const pendingClaimSchema = z.object({
   payload: pairingPayloadSchema,
   displayName: z.string(),
   pairingId: z.string(),
-  startedAtMs: z.number(),
+  startedAtMs: finiteNumberSchema,
 });
 export type PendingClaim = z.infer<typeof pendingClaimSchema>;
 
