@@ -54,6 +54,10 @@ test('no hardware feature is required', () => {
   expect(listAttributeValues(manifest['uses-feature'], 'required')).toEqual(['false', 'false']);
 });
 
+test('the layout is not mirrored, because no translation reads from right to left', () => {
+  expect(application['android:supportsRtl']).toBe('false');
+});
+
 test('backups are off', () => {
   expect(application['android:allowBackup']).toBe('false');
 });
