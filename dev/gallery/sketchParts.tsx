@@ -1,6 +1,5 @@
 import { fillTemplate, type GlanceFrame, type GlanceItem } from '@features/glances';
-import glyphMap from '@react-native-vector-icons/material-icons/glyphmaps/MaterialIcons.json';
-import type { IconName } from '@shared/components/Icon';
+import { ICON_GLYPHS, type IconName } from '@shared/theme/iconGlyphs';
 import type { LampStyle } from '@shared/device/glanceDocument';
 import type { ColorScheme } from '@shared/theme/tokens';
 import { formatClockTime } from '@shared/time/formatTime';
@@ -38,7 +37,7 @@ export function Sketch({ name, className, scheme, url, children }: SketchProps):
 export function SketchIcon({ name }: { name: IconName }): ReactElement {
   return (
     <span aria-hidden className="sketch-icon">
-      {String.fromCodePoint(glyphMap[name])}
+      {String.fromCodePoint(ICON_GLYPHS[name])}
     </span>
   );
 }

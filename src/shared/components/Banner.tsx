@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import type { IconName } from '../theme/iconGlyphs';
 import type { ColorToken } from '../theme/tokens';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 
 const ICON_COLOR_BY_TONE = {

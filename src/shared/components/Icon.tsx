@@ -1,9 +1,14 @@
-import { MaterialIcons } from '@react-native-vector-icons/material-icons/static';
-import { memo, type ComponentProps, type ReactElement } from 'react';
+import { createIconSet } from '@react-native-vector-icons/common';
+import { memo, type ReactElement } from 'react';
+import { ICON_GLYPHS, type IconName } from '../theme/iconGlyphs';
 import type { ColorToken } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 
-export type IconName = ComponentProps<typeof MaterialIcons>['name'];
+/** The font file is linked by @react-native-vector-icons/material-icons. */
+const MaterialIcon = createIconSet(ICON_GLYPHS, {
+  postScriptName: 'MaterialIcons-Regular',
+  fontFileName: 'MaterialIcons.ttf',
+});
 
 interface IconProps {
   name: IconName;
@@ -13,5 +18,5 @@ interface IconProps {
 
 /** Decorative: the enclosing control or text carries the accessible name. */
 export const Icon = memo(function Icon({ name, color, size = 24 }: IconProps): ReactElement {
-  return <MaterialIcons aria-hidden name={name} size={size} color={usePalette()[color]} />;
+  return <MaterialIcon aria-hidden name={name} size={size} color={usePalette()[color]} />;
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
+import type { IconName } from '../theme/iconGlyphs';
 import type { ColorToken } from '../theme/tokens';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 interface IconButtonProps {
   icon: IconName;

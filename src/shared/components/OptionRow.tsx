@@ -2,9 +2,10 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import type { IconName } from '../theme/iconGlyphs';
 import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 const ROW_CLASS = 'min-h-14 flex-row gap-3 rounded-card bg-card p-4';
 const THUMB_SIZE = 24;

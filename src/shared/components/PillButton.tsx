@@ -1,11 +1,12 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
+import type { IconName } from '../theme/iconGlyphs';
 import type { ColorToken } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { LinearFill } from './GradientFill';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 const LABEL_COLOR_BY_VARIANT = {
   primary: 'on-brand',

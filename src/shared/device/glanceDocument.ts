@@ -1,5 +1,5 @@
 import type { CallStatus } from '@doorlight/protocol';
-import type { IconName } from '../components/Icon';
+import type { IconName } from '../theme/iconGlyphs';
 import type { ColorScheme, ColorToken, fontFamilies, Palette } from '../theme/tokens';
 
 export type GlanceStatus = CallStatus | 'unknown' | 'unpaired' | 'revoked';

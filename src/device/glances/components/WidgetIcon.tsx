@@ -1,7 +1,6 @@
-import glyphMap from '@react-native-vector-icons/material-icons/glyphmaps/MaterialIcons.json';
 import type { ReactElement } from 'react';
 import { TextWidget, type ColorProp } from 'react-native-android-widget';
-import type { IconName } from '@shared/components/Icon';
+import { ICON_GLYPHS, type IconName } from '@shared/theme/iconGlyphs';
 
 /** The library finds a font by its file name in assets/fonts. */
 const ICON_FONT_FILE_NAME = 'MaterialIcons';
@@ -16,7 +15,7 @@ interface WidgetIconProps {
 export function WidgetIcon({ name, size, color }: WidgetIconProps): ReactElement {
   return (
     <TextWidget
-      text={String.fromCodePoint(glyphMap[name])}
+      text={String.fromCodePoint(ICON_GLYPHS[name])}
       allowFontScaling={false}
       style={{ color, fontFamily: ICON_FONT_FILE_NAME, fontSize: size }}
     />

@@ -1,5 +1,5 @@
 import { useFollows, useFollowService } from '@features/follows';
-import type { IconName } from '@shared/components/Icon';
+import type { IconName } from '@shared/theme/iconGlyphs';
 import { SwitchRow } from '@shared/components/OptionRow';
 import { usePreferences, usePreferencesStore } from '@shared/preferences/preferences';
 import type { ComponentProps, ReactElement } from 'react';

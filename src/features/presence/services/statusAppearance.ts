@@ -1,4 +1,4 @@
-import type { IconName } from '@shared/components/Icon';
+import type { IconName } from '@shared/theme/iconGlyphs';
 import type { ColorToken } from '@shared/theme/tokens';
 import { hasEnded, type Person, type PersonStatus } from '../store/person';
 
