@@ -29,7 +29,11 @@ function toCssVariables(palette: Palette): Record<string, string> {
 export default {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   presets: [nativewindPreset],
-  corePlugins: Object.fromEntries(UNUSED_CORE_PLUGINS.map(name => [name, false])),
+  corePlugins: {
+    // A phone gets no CSS reset, so the browser preview must not depend on one.
+    preflight: false,
+    ...Object.fromEntries(UNUSED_CORE_PLUGINS.map(name => [name, false])),
+  },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -11,6 +11,7 @@
       body,
       #root {
         height: 100%;
+        margin: 0;
         overflow: hidden;
       }
       #root {

@@ -4,6 +4,7 @@ import { systemClock } from '@shared/time/clock';
 import { PhoneRoot } from '../gallery/PhoneRoot';
 import { renderPage } from '../renderPage';
 import { createBrowserDevice } from './browserDevice';
+import { installBrowserWorkarounds } from './browserWorkarounds';
 
 const { device, controls } = createBrowserDevice();
 const runtime = startAppRuntime({
@@ -12,13 +13,7 @@ const runtime = startAppRuntime({
   clock: systemClock,
 });
 
-// Reanimated leaves a finished layout animation on its element, and the browser replays it when
-// React moves the element.
-document.addEventListener('animationend', ({ animationName, target }) => {
-  if (animationName.startsWith('REA') && target instanceof HTMLElement)
-    target.style.animationName = '';
-});
-
+installBrowserWorkarounds();
 window.phoneControls = controls;
 document.documentElement.lang = runtime.i18n.language;
 renderPage(<PhoneRoot runtime={runtime} controls={controls} />);

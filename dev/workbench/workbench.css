@@ -1,3 +1,18 @@
+* {
+  box-sizing: border-box;
+  margin: 0;
+  padding: 0;
+  border: 0 solid;
+}
+svg,
+img,
+iframe {
+  display: block;
+}
+ol,
+ul {
+  list-style: none;
+}
 body {
   min-height: 100vh;
   background: linear-gradient(var(--color-deep), var(--color-canvas));
@@ -29,7 +44,9 @@ button {
   padding: 0 16px;
   border-radius: 22px;
   background: var(--color-raised);
+  color: inherit;
   font: 14px Inter-SemiBold;
+  cursor: pointer;
 }
 button:active {
   opacity: 0.75;

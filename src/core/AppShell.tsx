@@ -1,3 +1,4 @@
+import { ColorSchemeContext } from '@shared/theme/usePalette';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, useColorScheme } from 'react-native';
@@ -14,12 +15,14 @@ export function AppShell({ runtime, children }: RuntimeProps): ReactElement {
       <SafeAreaProvider>
         <ServiceProviders runtime={runtime}>
           <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-          <ErrorBoundary
-            FallbackComponent={CrashScreen}
-            onError={runtime.crashReporter.reportError}
-          >
-            {children}
-          </ErrorBoundary>
+          <ColorSchemeContext value={isDark ? 'dark' : 'light'}>
+            <ErrorBoundary
+              FallbackComponent={CrashScreen}
+              onError={runtime.crashReporter.reportError}
+            >
+              {children}
+            </ErrorBoundary>
+          </ColorSchemeContext>
         </ServiceProviders>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,3 +1,5 @@
+import { screen, within } from '@testing-library/react-native';
+import { renderApp } from '../support/renderApp';
 import { HOUR, MINUTE } from '../support/testClock';
 import { startPairedPhone } from '../support/testPhone';
 
@@ -16,13 +18,23 @@ function trackSubscriptions(store) {
   return () => openListeners.size;
 }
 
+function getSignLamp() {
+  return within(screen.getByTestId('sign-tile')).getByTestId(/^lamp-/).props.testID;
+}
+
 describe('a door sign that stays in the foreground for over a week, with 30 outages', () => {
   const periods = [];
   let refreshCount;
 
   beforeAll(async () => {
     const { phone, share, relay, clock } = await startPairedPhone('free');
-    const countSubscriptions = trackSubscriptions(phone.runtime.follows.state);
+    const { follows, presence } = phone.runtime;
+    const subscriptionCounters = [follows.state, presence.people, presence.connection].map(
+      trackSubscriptions,
+    );
+    const app = await renderApp(phone);
+    await app.pressButton('Door sign');
+    await app.pressButton('Start door sign');
     const outages = [
       () => phone.setSystemState({ hasNetwork: false }),
       () => relay.latestSocket.closeFromRelay(),
@@ -32,19 +44,19 @@ describe('a door sign that stays in the foreground for over a week, with 30 outa
     for (let periodIndex = 0; periodIndex < PERIOD_COUNT; periodIndex += 1) {
       const status = periodIndex % 2 === 0 ? 'video' : 'free';
       relay.isReachable = false;
-      await outages[periodIndex % outages.length]();
+      await app.runAction(outages[periodIndex % outages.length]);
       share.reportStatus(status);
-      await clock.advance(5 * MINUTE);
-      const outageLamp = phone.getLamp('Kitchen');
+      await app.advanceTime(5 * MINUTE);
+      const outageLamp = getSignLamp();
 
-      await phone.setSystemState({ hasNetwork: true });
-      await clock.advance(PERIOD_DURATION_MS);
+      await app.runAction(() => phone.setSystemState({ hasNetwork: true }));
+      await app.advanceTime(PERIOD_DURATION_MS);
       const resourceCounts = [
         clock.countTimers(),
         phone.controls.countListeners(),
-        countSubscriptions(),
+        ...subscriptionCounters.map(countSubscriptions => countSubscriptions()),
       ];
-      periods.push({ status, outageLamp, finalLamp: phone.getLamp('Kitchen'), resourceCounts });
+      periods.push({ status, outageLamp, finalLamp: getSignLamp(), resourceCounts });
     }
     refreshCount = relay.getRequests('refreshToken').length;
   }, 300_000);
@@ -57,7 +69,7 @@ describe('a door sign that stays in the foreground for over a week, with 30 outa
 
   it('shows the reported status after every outage', () => {
     expect(periods.map(period => period.finalLamp)).toEqual(
-      periods.map(({ status }) => `${status}-lit`),
+      periods.map(({ status }) => `lamp-${status}-lit`),
     );
   });
 

@@ -35,16 +35,31 @@ test('follows survive a restart', async ({ phone }) => {
 });
 
 test('a swipe reveals Remove', async ({ phone, page }) => {
-  await phone.getRow('Kitchen').hover({ position: { x: 300, y: 40 } });
-  const { y } = await phone.getRow('Kitchen').boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(120, y + 40, { steps: 10 });
-  await page.mouse.up();
+  await phone.swipeRow('Kitchen', -150);
 
-  await phone.getButton('Remove').click();
+  await page.getByTestId('people-list').getByRole('button', { name: 'Remove' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
 
   await expect(phone.getRows()).toHaveText([/Studio/]);
+});
+
+test('a swipe to the right closes a swiped row', async ({ phone }) => {
+  await phone.swipeRow('Kitchen', -150);
+  await expect(phone.getButton('Remove')).toBeVisible();
+
+  await phone.swipeRow('Kitchen', 150);
+
+  await expect(phone.getButton('Remove')).toBeHidden();
+});
+
+test('a press closes a swiped row without opening the person', async ({ phone }) => {
+  await phone.swipeRow('Kitchen', -150);
+  await expect(phone.getButton('Remove')).toBeVisible();
+
+  await phone.getRow('Kitchen').click({ delay: 500 });
+
+  await expect(phone.getButton('Remove')).toBeHidden();
+  await expect(phone.getRows()).toHaveCount(2);
 });
 
 test('rows update but do not move under a finger', async ({ phone, page, context }) => {

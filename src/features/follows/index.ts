@@ -1,4 +1,9 @@
-export { FollowServiceContext, useFollows, useFollowService } from './hooks/useFollows';
+export {
+  FollowServiceContext,
+  useFollows,
+  useFollowService,
+  useIsAtFollowLimit,
+} from './hooks/useFollows';
 export { createFollowService, type FollowService } from './services/followService';
 export type { PairingCredentials } from './services/tokenService';
-export { getSecretKey, type Follow } from './store/follow';
+export { getSecretKey, isAtFollowLimit, type Follow } from './store/follow';

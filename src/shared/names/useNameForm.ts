@@ -24,7 +24,7 @@ export interface NameForm {
 
 export function useNameForm(draftKey: string, initialName: string): NameForm {
   const drafts = useNameDrafts();
-  const { control, handleSubmit } = useForm({
+  const { control, trigger } = useForm({
     mode: 'onChange',
     defaultValues: { displayName: drafts.get(draftKey) ?? initialName },
   });
@@ -42,8 +42,12 @@ export function useNameForm(draftKey: string, initialName: string): NameForm {
       drafts.set(draftKey, text);
       field.onChange(text);
     },
-    submitName: onValid =>
-      void handleSubmit(({ displayName }) => onValid(displayNameSchema.parse(displayName)))(),
+    submitName(onValid) {
+      // The form's handleSubmit would validate asynchronously and render the screen once more.
+      const result = displayNameSchema.safeParse(field.value);
+      if (result.success) onValid(result.data);
+      else void trigger();
+    },
     discardDraft: () => void drafts.delete(draftKey),
   };
 }

@@ -1,7 +1,10 @@
-import { useColorScheme } from 'react-native';
-import { palettes, type Palette } from './tokens';
+import { createContext, useContext } from 'react';
+import { palettes, type ColorScheme, type Palette } from './tokens';
+
+/** Provided once per root, because each `useColorScheme` call adds a listener of its own. */
+export const ColorSchemeContext = createContext<ColorScheme>('light');
 
 /** For colors that a class name cannot set. */
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  return palettes[useContext(ColorSchemeContext)];
 }

@@ -65,6 +65,16 @@ export class PhonePage {
     await this.getButton('Save').click();
   }
 
+  /** Drags a row horizontally. A negative `distance` is to the left. */
+  async swipeRow(displayName: string, distance: number) {
+    const position = { x: 200, y: 40 };
+    await this.getRow(displayName).hover({ position });
+    const { x, y } = await this.getRow(displayName).evaluate(row => row.getBoundingClientRect());
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + position.x + distance, y + position.y, { steps: 10 });
+    await this.page.mouse.up();
+  }
+
   async removePerson(displayName: string) {
     await this.getRow(displayName).click();
     await this.getButton('Remove').click();

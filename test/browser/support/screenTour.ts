@@ -12,6 +12,17 @@ async function advanceRelay(servers, desktops, minutes) {
   }
 }
 
+/** Runs in the page. The permission request succeeds; the scanner then throws while it mounts. */
+function makeScannerThrow() {
+  const { mediaDevices } = navigator;
+  mediaDevices.getUserMedia = async () => {
+    mediaDevices.getUserMedia = () => {
+      throw new Error('Simulated scanner failure');
+    };
+    return new MediaStream();
+  };
+}
+
 /** Opens every screen, dialog and banner once, and calls `inspectScreen(name)` on each. */
 export async function tourScreens(
   { phone, servers, createDesktop, showToCamera },
@@ -52,6 +63,11 @@ export async function tourScreens(
   await pressButton(text.home.addPerson);
   await inspectWithText('scan', text.scan.errors.notACode);
 
+  await phone.open();
+  await page.evaluate(makeScannerThrow);
+  await pressButton(text.home.addPerson);
+  await inspectWithText('crash', text.crash.message);
+
   const revokingDesktop = await createDesktop();
   await phone.open({ link: (await revokingDesktop.createCode()).url });
   await phone.getField(text.nameField.label).fill('Garage');
@@ -74,6 +90,10 @@ export async function tourScreens(
   await phone.open();
   await inspectWithText('home', text.home.summary.onCall.replace('{{total}}', '2'));
 
+  await phone.swipeRow('Studio', -180);
+  await inspectWithText('home-swiped', text.actions.remove);
+
+  await phone.open();
   await phone.getRow(firstName).click();
   await inspectWithText('detail', text.callEnd.start);
   await pressButton(text.callEnd.start);
@@ -84,6 +104,8 @@ export async function tourScreens(
   await phone.open();
   await phone.getRow('Garage').click();
   await inspectWithText('detail-revoked', text.detail.revoked);
+  await phone.setSystemState({ widgetInSetup: { widgetId: '1', size: 'medium' } });
+  await inspectWithText('widget-setup', text.doorSign.people);
 
   await phone.open();
   await pressButton(text.settings.title);

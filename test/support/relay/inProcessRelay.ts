@@ -18,6 +18,8 @@ export class InProcessRelay implements RelayClient {
   /** The relay applies each request, but the phone receives no response. */
   dropsResponses = false;
   responseDelayMs = 0;
+  /** A new socket starts with `isBuffering`, so a test delivers the handshake's responses. */
+  buffersNewSockets = false;
   /** Replaces the default response to a claim, which is a token. */
   claimResult: Awaited<ReturnType<RelayClient['claimCode']>> | undefined;
   latestSocket: InProcessSocket;
@@ -85,6 +87,7 @@ export class InProcessRelay implements RelayClient {
   openSocket = (credentials, handlers) => {
     this.recordRequest('openSocket', credentials);
     const socket = new InProcessSocket(this.clock, handlers);
+    socket.isBuffering = this.buffersNewSockets;
     this.latestSocket = socket;
     this.sockets = [...this.getOpenSockets(), socket];
 

@@ -16,7 +16,7 @@ export interface FollowService
    * Adds a follow, or reactivates the follow of the same share. Rejects, and stores nothing, if
    * secure storage cannot be written.
    */
-  savePairing(pairing: CompletedPairing): Promise<void>;
+  savePairing(pairing: CompletedPairing): Promise<Follow>;
   updateFollow(followId: string, changes: Partial<Pick<Follow, 'displayName' | 'notify'>>): void;
   removeFollow(followId: string): void;
   sendQueuedUnsubscribes(): Promise<void>;
@@ -37,24 +37,26 @@ export function createFollowService(dependencies: AppDependencies): FollowServic
   const findById = (followId: string): Follow | undefined =>
     store.getFollows().find(follow => follow.id === followId);
 
-  async function savePairing({ channelToken, ...pairing }: CompletedPairing): Promise<void> {
+  async function savePairing({ channelToken, ...pairing }: CompletedPairing): Promise<Follow> {
     // The token is written first, so a stored follow always has one.
     await device.secrets.writeSecret(getSecretKey(pairing.pairingId), channelToken);
 
     const now = new Date(clock.getWallTime()).toISOString();
     const previous = store.getFollows().find(follow => follow.shareId === pairing.shareId);
-    store.saveFollow({
+    const follow: Follow = {
       ...(previous ?? { id: device.random.createUuid(), createdAt: now, notify: false }),
       ...pairing,
       deviceId,
       tokenIssuedAt: now,
       state: 'active',
-    });
+    };
+    store.saveFollow(follow);
 
     if (previous && previous.pairingId !== pairing.pairingId) {
       // The relay has already invalidated this token, so a failed deletion is harmless.
       await device.secrets.deleteSecret(getSecretKey(previous.pairingId)).catch(() => {});
     }
+    return follow;
   }
 
   return {

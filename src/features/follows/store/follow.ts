@@ -1,4 +1,4 @@
-import { identifierSchema, timestampSchema } from '@doorlight/protocol';
+import { identifierSchema, MAX_FOLLOWS_PER_DEVICE, timestampSchema } from '@doorlight/protocol';
 import { z } from 'zod';
 
 export const followSchema = z.object({
@@ -23,4 +23,8 @@ export type Follow = z.infer<typeof followSchema>;
 /** Returns the secure storage key of a pairing's channel token. */
 export function getSecretKey(pairingId: string): string {
   return `pairing.${pairingId}`;
+}
+
+export function isAtFollowLimit(follows: Follow[]): boolean {
+  return follows.length >= MAX_FOLLOWS_PER_DEVICE;
 }

@@ -13,8 +13,8 @@ const RENEWAL_INTERVAL_MS = 120_000;
 
 const RETRY_DELAY_MS = 5_000;
 
-/** A handshake delivers one status per follow. One publication covers them all. */
-const BATCH_DELAY_MS = 250;
+/** One publication covers an unlock or a new follow, and the statuses that arrive after it. */
+const BATCH_DELAY_MS = 500;
 
 export interface GlanceService {
   /** Publishes even if nothing has changed, in case an earlier redraw was lost. Never rejects. */
@@ -81,7 +81,7 @@ export function startGlanceService(
     if (invalidatedSnapshots.invalidateSnapshots(known => known.isOutdated)) requestPublication();
   });
   follows.state.subscribe(handleDataChange);
-  device.lifecycle.onForegroundChange(requestPublication);
+  device.lifecycle.onForegroundChange(handleDataChange);
   device.glances.registerEventHandler?.(handleWidgetEvent);
   if (device.lifecycle.isForeground()) requestPublication();
 

@@ -1,7 +1,12 @@
 import type { RouteParams } from '@shared/navigation/routes';
+import { useAppDependencies } from '@shared/state/appDependencies';
+import { createTimer } from '@shared/time/timer';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ClaimError } from '../services/pairingService';
 import { usePairingService } from './usePairingService';
+
+/** A claim that completes sooner shows no spinner, which would only flash. */
+const BUSY_DELAY_MS = 150;
 
 export type ClaimState =
   | { phase: 'idle' }
@@ -14,16 +19,24 @@ export function useClaim(
   onPaired: (displayName: string) => void,
 ): [ClaimState, (displayName: string) => void] {
   const pairing = usePairingService();
+  const { clock } = useAppDependencies();
+  const [busyTimer] = useState(() => createTimer(clock));
   const [state, setState] = useState<ClaimState>({ phase: resumedName ? 'claiming' : 'idle' });
   const activeClaim = useRef<AbortController | null>(null);
+
+  function showState(newState: ClaimState): void {
+    busyTimer.cancel();
+    setState(newState);
+  }
 
   function runClaim(displayName: string): void {
     activeClaim.current = new AbortController();
     const { signal } = activeClaim.current;
-    const onPending = (checkDigits: string): void => setState({ phase: 'claiming', checkDigits });
+    const onPending = (checkDigits: string): void => showState({ phase: 'claiming', checkDigits });
 
     void pairing.claimFollow(payload, displayName, { signal, onPending }).then(outcome => {
       if (signal.aborted) return;
+      busyTimer.cancel();
       if (outcome === 'paired') return onPaired(displayName);
       activeClaim.current = null;
       setState({ phase: 'failed', error: outcome });
@@ -31,9 +44,9 @@ export function useClaim(
   }
 
   function startClaim(displayName: string): void {
-    // A double tap submits twice before the disabled button renders.
+    // The button is still enabled during a double tap.
     if (activeClaim.current) return;
-    setState({ phase: 'claiming' });
+    busyTimer.start(() => setState({ phase: 'claiming' }), BUSY_DELAY_MS);
     runClaim(displayName);
   }
 
@@ -47,8 +60,11 @@ export function useClaim(
 
   useEffect(() => {
     handleMount();
-    return () => activeClaim.current?.abort();
-  }, []);
+    return () => {
+      busyTimer.cancel();
+      activeClaim.current?.abort();
+    };
+  }, [busyTimer]);
 
   return [state, startClaim];
 }

@@ -7,6 +7,7 @@ import { createExpiryCheck, type ExpiryCheck } from './codeExpiry';
 import { parsePairingCode, type CodeResult } from './pairingCode';
 import { createPendingClaimRecord, type PendingClaim } from './pendingClaim';
 import { requestChannelToken, type ClaimOptions } from './requestChannelToken';
+import { waitForFirstStatus } from './waitForFirstStatus';
 
 export type ClaimError =
   | 'declined'
@@ -68,7 +69,10 @@ export function createPairingService(
     if (!result.ok) return CLAIM_ERROR_BY_RELAY_CODE[result.code] ?? 'unreachable';
 
     try {
-      await follows.savePairing({ pairingId, shareId, displayName, channelToken: result.value });
+      const channelToken = result.value;
+      const follow = await follows.savePairing({ pairingId, shareId, displayName, channelToken });
+      // Home then opens with the new lamp lit, instead of flashing a row that has no status.
+      await waitForFirstStatus(clock, presence, follow);
       return 'paired';
     } catch {
       return 'storage';

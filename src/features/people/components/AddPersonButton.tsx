@@ -1,16 +1,13 @@
+import { useIsAtFollowLimit } from '@features/follows';
 import { LinearFill } from '@shared/components/GradientFill';
 import { Icon } from '@shared/components/Icon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-interface AddPersonButtonProps {
-  isDisabled: boolean;
-  onPress: () => void;
-}
-
-export function AddPersonButton({ isDisabled, onPress }: AddPersonButtonProps): ReactElement {
+export function AddPersonButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
+  const isDisabled = useIsAtFollowLimit();
   return (
     <Pressable
       role="button"

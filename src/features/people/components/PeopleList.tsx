@@ -1,32 +1,19 @@
 import { MAX_FOLLOWS_PER_DEVICE } from '@doorlight/protocol';
+import { useIsAtFollowLimit } from '@features/follows';
 import { ConnectionBanner, usePresenceService } from '@features/presence';
 import { AppText } from '@shared/components/AppText';
 import { Banner } from '@shared/components/Banner';
 import { IconButton } from '@shared/components/IconButton';
+import { useAppDependencies } from '@shared/state/appDependencies';
 import { usePalette } from '@shared/theme/usePalette';
-import { memo, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { useStableOrder } from '../hooks/useStableOrder';
 import { summarizePeople } from '../services/summary';
+import { createRowOrder } from '../store/rowOrder';
 import { AddPersonButton } from './AddPersonButton';
-import { PersonRow, type PersonRowProps } from './PersonRow';
-
-const REORDER_TRANSITION = LinearTransition.duration(280);
-
-/** `index` is not drawn: a change of it re-renders this wrapper, which starts the transition. */
-const AnimatedRow = memo(function AnimatedRow({
-  index: _index,
-  ...rowProps
-}: PersonRowProps & { index: number }): ReactElement {
-  return (
-    <Animated.View layout={REORDER_TRANSITION}>
-      <PersonRow {...rowProps} />
-    </Animated.View>
-  );
-});
+import { PersonRows, type PersonRowsProps } from './PersonRows';
 
 function Headline(): ReactElement {
   const { t } = useTranslation();
@@ -38,22 +25,29 @@ function Headline(): ReactElement {
   );
 }
 
-interface PeopleListProps {
-  followIds: string[];
-  selectedFollowId: string | undefined;
-  onSelect: (followId: string) => void;
-  onRemove: (followId: string) => void;
+function LimitBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  if (!useIsAtFollowLimit()) return null;
+  return (
+    <Banner tone="info" icon="info" message={t('home.limit', { max: MAX_FOLLOWS_PER_DEVICE })} />
+  );
+}
+
+interface PeopleListProps extends Omit<PersonRowsProps, 'order'> {
   onAdd: () => void;
 }
 
-export function PeopleList(props: PeopleListProps): ReactElement {
-  const { followIds, selectedFollowId, onSelect, onRemove, onAdd } = props;
+/** Subscribes to no store itself, so a status change renders only the parts that show it. */
+export function PeopleList({ onAdd, ...rowsProps }: PeopleListProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const { clock } = useAppDependencies();
   const presence = usePresenceService();
-  const [orderedIds, setInteraction] = useStableOrder(followIds);
+  const [order] = useState(() => createRowOrder(presence.people, clock));
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const isAtLimit = followIds.length >= MAX_FOLLOWS_PER_DEVICE;
+  const { setInteraction } = order;
+
+  useEffect(() => order.startUpdates(), [order]);
 
   async function refreshStatuses(): Promise<void> {
     setIsRefreshing(true);
@@ -62,7 +56,7 @@ export function PeopleList(props: PeopleListProps): ReactElement {
   }
 
   return (
-    <View className="flex-1">
+    <>
       <ScrollView
         testID="people-list"
         contentContainerClassName="gap-3 px-5 pb-[104px]"
@@ -81,12 +75,11 @@ export function PeopleList(props: PeopleListProps): ReactElement {
           />
         }
       >
-        {/* The banner takes the headline's place, so that it does not push the rows down. */}
+        {/* The banner replaces the headline, so that it does not push the rows down. */}
         <View className="min-h-12 justify-center">
           <ConnectionBanner hasPeople>
             <View className="-mr-3 flex-row items-center gap-1">
               <Headline />
-
               <IconButton
                 icon="refresh"
                 label={t('actions.refresh')}
@@ -95,26 +88,10 @@ export function PeopleList(props: PeopleListProps): ReactElement {
             </View>
           </ConnectionBanner>
         </View>
-        {isAtLimit && (
-          <Banner
-            tone="info"
-            icon="info"
-            message={t('home.limit', { max: MAX_FOLLOWS_PER_DEVICE })}
-          />
-        )}
-        {orderedIds.map((followId, index) => (
-          <AnimatedRow
-            key={followId}
-            followId={followId}
-            index={index}
-            isSelected={followId === selectedFollowId}
-            onSelect={onSelect}
-            onRemove={onRemove}
-            setInteraction={setInteraction}
-          />
-        ))}
+        <LimitBanner />
+        <PersonRows order={order} {...rowsProps} />
       </ScrollView>
-      <AddPersonButton isDisabled={isAtLimit} onPress={onAdd} />
-    </View>
+      <AddPersonButton onPress={onAdd} />
+    </>
   );
 }

@@ -1,8 +1,10 @@
 import {
+  describeStartTime,
+  describeStatus,
   getStatusAppearance,
   hasEnded,
-  useConnectionState,
-  useStatusText,
+  useConnectionProblem,
+  useStatusClock,
   type Person,
 } from '@features/presence';
 import { AppText } from '@shared/components/AppText';
@@ -13,9 +15,7 @@ import { View } from 'react-native';
 
 function ConnectionChip({ isConfirmed }: { isConfirmed: boolean }): ReactElement {
   const { t } = useTranslation();
-  const connectionState = useConnectionState();
-  const hasProblem = connectionState === 'noNetwork' || connectionState === 'reconnecting';
-  const unconfirmedState = hasProblem ? connectionState : 'connecting';
+  const unconfirmedState = useConnectionProblem() ?? 'connecting';
 
   return (
     <View className="mt-1 max-w-full flex-row items-center gap-2 rounded-full bg-raised px-3 py-2">
@@ -35,7 +35,9 @@ function ConnectionChip({ isConfirmed }: { isConfirmed: boolean }): ReactElement
 /** The status, its timing and the connection state on Person detail. */
 export function StatusSummary({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
-  const { label, timing, startTime } = useStatusText(person);
+  const nowMs = useStatusClock(person);
+  const { label, timing } = describeStatus(person, nowMs, t);
+  const startTime = describeStartTime(person, nowMs, t);
 
   if (hasEnded(person.status)) {
     return (

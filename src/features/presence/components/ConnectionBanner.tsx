@@ -1,7 +1,7 @@
 import { Banner } from '@shared/components/Banner';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConnectionState } from '../hooks/usePresence';
+import { useConnectionProblem } from '../hooks/usePresence';
 
 interface ConnectionBannerProps {
   hasPeople: boolean;
@@ -11,13 +11,13 @@ interface ConnectionBannerProps {
 
 export function ConnectionBanner({ hasPeople, children }: ConnectionBannerProps): ReactNode {
   const { t } = useTranslation();
-  const connectionState = useConnectionState();
+  const problem = useConnectionProblem();
 
-  if (connectionState === 'noNetwork') {
+  if (problem === 'noNetwork') {
     const message = t(hasPeople ? 'connection.noNetworkCached' : 'connection.noNetwork');
     return <Banner tone="warning" icon="wifi-off" message={message} />;
   }
-  if (connectionState === 'reconnecting') {
+  if (problem === 'reconnecting') {
     return <Banner tone="warning" icon="sync" message={t('connection.reconnecting')} />;
   }
   return children;

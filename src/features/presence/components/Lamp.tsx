@@ -7,6 +7,9 @@ import type { Person } from '../store/person';
 
 const GLOW_ALPHA_HEX = '47';
 
+/** A wider glow would be cut off at the top of Person detail's scroll view. */
+const MAX_GLOW_RADIUS = 32;
+
 interface LampProps extends Pick<Person, 'status' | 'isConfirmed'> {
   size: number;
 }
@@ -15,11 +18,12 @@ interface LampProps extends Pick<Person, 'status' | 'isConfirmed'> {
 export function Lamp({ status, isConfirmed, size }: LampProps): ReactElement {
   const palette = usePalette();
   const { icon, variant, color } = getStatusAppearance({ status, isConfirmed });
+  const glowRadius = Math.min(Math.round(size * 0.4), MAX_GLOW_RADIUS);
 
   const styleByVariant: Record<StatusAppearance['variant'], ViewStyle> = {
     lit: {
       backgroundColor: palette[color],
-      boxShadow: `0px 0px ${Math.round(size * 0.4)}px ${palette[color]}${GLOW_ALPHA_HEX}`,
+      boxShadow: `0px 0px ${glowRadius}px ${palette[color]}${GLOW_ALPHA_HEX}`,
     },
     off: { backgroundColor: palette.raised },
     outline: { borderColor: palette[color], borderWidth: Math.max(2, Math.round(size / 36)) },

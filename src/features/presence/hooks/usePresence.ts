@@ -1,7 +1,5 @@
 import { createServiceContext } from '@shared/state/createServiceContext';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import type { ConnectionState } from '../services/connectionManager';
 import type { PresenceService } from '../services/presenceService';
 import type { Person } from '../store/person';
 
@@ -19,14 +17,9 @@ export function usePerson(followId: string | undefined): Person | undefined {
   );
 }
 
-/** Returns the followIds in Home's order. Re-renders the caller only when that order changes. */
-export function useSortedFollowIds(): string[] {
-  return useStore(
-    usePresenceService().people,
-    useShallow(({ people }) => people.map(person => person.followId)),
+/** Returns undefined for the states that are not shown, so they do not re-render the caller. */
+export function useConnectionProblem(): 'noNetwork' | 'reconnecting' | undefined {
+  return useStore(usePresenceService().connection, state =>
+    state === 'noNetwork' || state === 'reconnecting' ? state : undefined,
   );
-}
-
-export function useConnectionState(): ConnectionState {
-  return useStore(usePresenceService().connection);
 }

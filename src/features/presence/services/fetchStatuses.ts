@@ -1,6 +1,6 @@
 import type { FollowService } from '@features/follows';
 import type { AppDependencies } from '@shared/state/appDependencies';
-import type { StatusStore } from '../store/statusStore';
+import type { StatusStore, StatusUpdate } from '../store/statusStore';
 
 /** Updates every follow with one `POST /statuses`. Resolves false if the request failed. */
 export async function fetchStatuses(
@@ -19,10 +19,12 @@ export async function fetchStatuses(
   });
   if (!result.ok) return false;
 
+  const updates: StatusUpdate[] = [];
   for (const { pairingId, credentials } of pairings) {
     const status = result.value.statuses.find(({ shareId }) => shareId === credentials.shareId);
     if (result.value.revoked.includes(credentials.shareId)) follows.markRevoked(pairingId);
-    else if (status) statuses.applyFetchedStatus(pairingId, status, requestedAtMs);
+    else if (status) updates.push({ pairingId, status });
   }
+  statuses.applyFetchedStatuses(updates, requestedAtMs);
   return true;
 }

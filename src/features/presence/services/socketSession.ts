@@ -8,6 +8,7 @@ import type { FollowService, PairingCredentials } from '@features/follows';
 import type { AppDependencies } from '@shared/state/appDependencies';
 import { createTimer } from '@shared/time/timer';
 import type { StatusStore } from '../store/statusStore';
+import { createHandshakeBatch } from './handshakeBatch';
 import { startHeartbeatMonitor } from './heartbeatMonitor';
 import { createSubscriptions } from './subscriptions';
 
@@ -49,8 +50,8 @@ export function openSocketSession(
 ): SocketSession {
   const deadlineTimer = createTimer(clock);
   const heartbeatMonitor = startHeartbeatMonitor(clock, statuses);
-  const batchTimer = createTimer(clock);
-  const batchedStatuses: [pairingId: string, status: Status][] = [];
+  const pairingIds = pairings.map(pairing => pairing.pairingId);
+  const handshakeBatch = createHandshakeBatch(clock, statuses, pairingIds);
   let isConnected = false;
 
   function handleFollowsChange(): void {
@@ -71,34 +72,28 @@ export function openSocketSession(
     onPing();
   }
 
-  function applyBatchedStatuses(): void {
-    for (const [pairingId, status] of batchedStatuses.splice(0)) {
-      statuses.applySocketStatus(pairingId, status);
-    }
-  }
-
   function handleStatus(status: Status): void {
     const pairingId = subscriptions.getPairingId(status.shareId);
     if (!pairingId) return;
     heartbeatMonitor.observeRelayTime(status.now);
-    batchedStatuses.push([pairingId, status]);
-
-    // A handshake's statuses are drawn in one render. A lit lamp never waits for its change.
-    if (statuses.state.getState()[pairingId]?.isConfirmed) applyBatchedStatuses();
-    else if (!batchTimer.isPending()) batchTimer.start(applyBatchedStatuses, 0);
+    handshakeBatch.addStatus({ pairingId, status });
   }
 
   function handleHeartbeat(heartbeat: Heartbeat): void {
     const pairingId = subscriptions.getPairingId(heartbeat.shareId);
     if (!pairingId) return;
     heartbeatMonitor.observeRelayTime(heartbeat.now);
+    // The heartbeat would otherwise overtake the status that it repeats.
+    handshakeBatch.flush();
     const outcome = statuses.applyHeartbeat(pairingId, heartbeat);
     if (outcome === 'missedChange') subscriptions.resubscribe(pairingId);
   }
 
   function handleRevoked(shareId: string): void {
     const pairingId = subscriptions.getPairingId(shareId);
-    if (pairingId) follows.markRevoked(pairingId);
+    if (!pairingId) return;
+    follows.markRevoked(pairingId);
+    handshakeBatch.addRevocation(pairingId);
   }
 
   const socket = relay.openSocket(
@@ -126,7 +121,7 @@ export function openSocketSession(
     close() {
       unsubscribeFromFollows();
       deadlineTimer.cancel();
-      batchTimer.cancel();
+      handshakeBatch.cancel();
       heartbeatMonitor.stop();
       subscriptions.stop();
       socket.close();

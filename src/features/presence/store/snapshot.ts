@@ -1,4 +1,5 @@
 import {
+  finiteNumberSchema,
   HEARTBEAT_TIMEOUT_MS,
   statusSchema,
   timestampSchema,
@@ -14,7 +15,7 @@ export const snapshotSchema = statusSchema.extend({
   /** When the relay last vouched for this status, on the device's wall clock. */
   receivedAt: timestampSchema,
   /** The device's wall clock minus the relay's clock. */
-  clockOffsetMs: z.number(),
+  clockOffsetMs: finiteNumberSchema,
   /** The heartbeat timeout elapsed while this status was confirmed. */
   hasTimedOut: z.boolean(),
 });
@@ -48,4 +49,14 @@ export function resolveSnapshot(snapshot: StatusSnapshot): StatusSnapshot {
   const since = snapshot.lastSeen ?? snapshot.since;
   const now = new Date(Date.parse(since) + HEARTBEAT_TIMEOUT_MS).toISOString();
   return { ...snapshot, status: 'offline', since, now };
+}
+
+/** Returns `previous` itself unless `status` is newer. */
+export function selectNewestSnapshot(
+  previous: StatusSnapshot | undefined,
+  status: Status,
+  receivedAtMs: number,
+): StatusSnapshot {
+  if (previous && !isNewerThanSnapshot(status, resolveSnapshot(previous))) return previous;
+  return createSnapshot(status, receivedAtMs, previous);
 }

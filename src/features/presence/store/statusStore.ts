@@ -7,6 +7,7 @@ import {
   createSnapshot,
   isNewerThanSnapshot,
   resolveSnapshot,
+  selectNewestSnapshot,
   snapshotSchema,
   type StatusSnapshot,
 } from './snapshot';
@@ -22,11 +23,17 @@ export interface StatusEntry {
 /** Keyed by pairingId. Holds active follows only. */
 export type StatusEntries = Record<string, StatusEntry>;
 
+export interface StatusUpdate {
+  pairingId: string;
+  status: Status;
+}
+
+/** Each method notifies the subscribers of `state` at most once. */
 export interface StatusStore {
   state: StoreApi<StatusEntries>;
-  applySocketStatus(pairingId: string, status: Status): void;
+  applySocketStatuses(updates: StatusUpdate[]): void;
   /** Never confirms a status, because only an open socket reports the next change. */
-  applyFetchedStatus(pairingId: string, status: Status, requestedAtMs: number): void;
+  applyFetchedStatuses(updates: StatusUpdate[], requestedAtMs: number): void;
   applyHeartbeat(pairingId: string, heartbeat: Heartbeat): 'applied' | 'ignored' | 'missedChange';
   applyHeartbeatTimeout(pairingId: string): void;
   /** An offline share sends no heartbeats, so a socket ping renews its `receivedAt`. */
@@ -50,20 +57,20 @@ export function createStatusStore(
   const isActive = (pairingId: string): boolean =>
     follows.findByPairingId(pairingId)?.state === 'active';
 
-  function updateEntry(pairingId: string, changes: Partial<StatusEntry>): void {
-    if (!isActive(pairingId)) return;
-    state.setState({ [pairingId]: { ...getEntry(pairingId), ...changes } });
-    if (changes.snapshot) records.write(pairingId, changes.snapshot);
+  function saveEntries(changedEntries: StatusEntries): void {
+    const activeEntries = Object.entries(changedEntries).filter(([pairingId]) =>
+      isActive(pairingId),
+    );
+    if (activeEntries.length === 0) return;
+    // Written first, because a subscriber may save a later snapshot.
+    for (const [pairingId, { snapshot }] of activeEntries) {
+      if (snapshot) records.write(pairingId, snapshot);
+    }
+    state.setState(Object.fromEntries(activeEntries));
   }
 
-  function selectNewestSnapshot(
-    pairingId: string,
-    status: Status,
-    receivedAtMs: number,
-  ): StatusSnapshot {
-    const { snapshot } = getEntry(pairingId);
-    if (snapshot && !isNewerThanSnapshot(status, resolveSnapshot(snapshot))) return snapshot;
-    return createSnapshot(status, receivedAtMs, snapshot);
+  function updateEntry(pairingId: string, changes: Partial<StatusEntry>): void {
+    saveEntries({ [pairingId]: { ...getEntry(pairingId), ...changes } });
   }
 
   function deleteInactiveEntries(): void {
@@ -80,16 +87,26 @@ export function createStatusStore(
   return {
     state,
 
-    applySocketStatus(pairingId, status) {
-      const entry = getEntry(pairingId);
-      const snapshot = selectNewestSnapshot(pairingId, status, clock.getWallTime());
-      const isCurrent = status.seq >= Math.max(snapshot.seq, entry.heartbeatSeq);
-      updateEntry(pairingId, { snapshot, isConfirmed: entry.isConfirmed || isCurrent });
+    applySocketStatuses(updates) {
+      const changedEntries: StatusEntries = {};
+      for (const { pairingId, status } of updates) {
+        const entry = changedEntries[pairingId] ?? getEntry(pairingId);
+        const snapshot = selectNewestSnapshot(entry.snapshot, status, clock.getWallTime());
+        const isCurrent = status.seq >= Math.max(snapshot.seq, entry.heartbeatSeq);
+        const isConfirmed = entry.isConfirmed || isCurrent;
+        changedEntries[pairingId] = { ...entry, snapshot, isConfirmed };
+      }
+      saveEntries(changedEntries);
     },
 
-    applyFetchedStatus(pairingId, status, requestedAtMs) {
-      const snapshot = selectNewestSnapshot(pairingId, status, requestedAtMs);
-      if (snapshot !== getEntry(pairingId).snapshot) updateEntry(pairingId, { snapshot });
+    applyFetchedStatuses(updates, requestedAtMs) {
+      const changedEntries: StatusEntries = {};
+      for (const { pairingId, status } of updates) {
+        const entry = getEntry(pairingId);
+        const snapshot = selectNewestSnapshot(entry.snapshot, status, requestedAtMs);
+        if (snapshot !== entry.snapshot) changedEntries[pairingId] = { ...entry, snapshot };
+      }
+      saveEntries(changedEntries);
     },
 
     applyHeartbeat(pairingId, heartbeat) {
@@ -115,11 +132,14 @@ export function createStatusStore(
 
     applyPing() {
       const receivedAt = new Date(clock.getWallTime()).toISOString();
-      for (const [pairingId, { snapshot, isConfirmed }] of Object.entries(state.getState())) {
+      const changedEntries: StatusEntries = {};
+      for (const [pairingId, entry] of Object.entries(state.getState())) {
+        const { snapshot, isConfirmed } = entry;
         if (isConfirmed && snapshot && resolveSnapshot(snapshot).status === 'offline') {
-          updateEntry(pairingId, { snapshot: { ...snapshot, receivedAt } });
+          changedEntries[pairingId] = { ...entry, snapshot: { ...snapshot, receivedAt } };
         }
       }
+      saveEntries(changedEntries);
     },
 
     clearConfirmations() {

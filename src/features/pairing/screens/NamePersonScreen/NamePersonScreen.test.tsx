@@ -1,5 +1,7 @@
 import { formatPairingUrl } from '@doorlight/protocol';
+import en from '@shared/i18n/locales/en/app.json';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { renderApp } from '../../../../../test/support/renderApp';
 import { SECOND } from '../../../../../test/support/testClock';
 import { startPairedPhone, startTestPhone } from '../../../../../test/support/testPhone';
@@ -28,6 +30,17 @@ it('stores the trimmed name, returns to Home and shows a toast', async () => {
   expect(screen.getByText('You now follow Kitchen')).toBeVisible();
 });
 
+it('waits up to 150 ms for the first status before it returns to Home', async () => {
+  const { app, relay } = await enterName();
+  relay.buffersNewSockets = true;
+  await app.pressButton('Save');
+
+  await app.advanceTime(149);
+  expect(screen.queryByText('You now follow Kitchen')).toBeNull();
+  await app.advanceTime(1);
+  expect(screen.getByText('You now follow Kitchen')).toBeVisible();
+});
+
 it('disables Save for a name of 41 characters and says why', async () => {
   await enterName('a'.repeat(41));
 
@@ -45,6 +58,48 @@ it('sends one claim for a double tap', async () => {
   });
 
   expect(relay.getRequests('claimCode')).toHaveLength(1);
+});
+
+it('shows that Save is busy once the claim has taken 150 ms', async () => {
+  const { app, relay } = await enterName();
+  relay.responseDelayMs = SECOND;
+  await app.pressButton('Save');
+
+  await app.advanceTime(149);
+  expect(screen.getByRole('button', { name: 'Save' })).not.toBeBusy();
+  await app.advanceTime(1);
+  expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
+});
+
+it.each([
+  ['the check digits', PENDING_RESULT, /Waiting for approval/],
+  ['an error', { ok: false, code: 'unreachable' }, /Couldn't reach Doorlight/],
+])('does not replace %s with the busy state', async (_description, claimResult, expectedText) => {
+  const { app, relay } = await enterName();
+  relay.claimResult = claimResult;
+  await app.pressButton('Save');
+
+  await app.advanceTime(150);
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+it('dismisses the keyboard when it shows an error', async () => {
+  const { app, relay } = await enterName();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  relay.claimResult = { ok: false, code: 'declined' };
+
+  await app.pressButton('Save');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+it('explains a blank name that is submitted from the keyboard', async () => {
+  const app = await openCode(await startTestPhone());
+
+  await app.runAction(() => fireEvent(screen.getByLabelText('Name'), 'submitEditing'));
+
+  expect(screen.getByText(en.nameField.errors.blank)).toBeVisible();
 });
 
 it('shows the check digits while waiting for approval', async () => {
@@ -148,6 +203,16 @@ it('pairs a revoked follow again under its name', async () => {
   await app.pressButton('Save');
 
   expect(phone.getPeople()).toMatchObject([{ displayName: 'Kitchen', isConfirmed: true }]);
+});
+
+it('pairs again if the revocation arrives after the screen has opened', async () => {
+  const { phone, share } = await startPairedPhone('free');
+  const app = await openCode(phone, share.createCode());
+  await app.runAction(() => share.revokeViewer());
+
+  await app.pressButton('Save');
+
+  expect(phone.getLamp('Kitchen')).toBe('free-lit');
 });
 
 it('refuses a link to a 21st person and says why', async () => {

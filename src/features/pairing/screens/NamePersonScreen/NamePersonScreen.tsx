@@ -1,6 +1,6 @@
 import { MAX_FOLLOWS_PER_DEVICE } from '@doorlight/protocol';
-import { useFollows, useFollowService } from '@features/follows';
-import { useConnectionState } from '@features/presence';
+import { useFollowService } from '@features/follows';
+import { useConnectionProblem } from '@features/presence';
 import { AppText } from '@shared/components/AppText';
 import { Banner } from '@shared/components/Banner';
 import { PillButton } from '@shared/components/PillButton';
@@ -9,11 +9,12 @@ import { NameField } from '@shared/names/NameField';
 import { useNameForm } from '@shared/names/useNameForm';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useToastService } from '@shared/toast/toastService';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ApprovalBanner } from '../../components/ApprovalBanner';
 import { useClaim } from '../../hooks/useClaim';
+import { usePairingConflicts } from '../../hooks/usePairingConflicts';
 import { requiresNewCode } from '../../services/pairingService';
 
 export function NamePersonScreen({ navigation, route }: ScreenProps<'NamePerson'>): ReactElement {
@@ -21,10 +22,9 @@ export function NamePersonScreen({ navigation, route }: ScreenProps<'NamePerson'
   const { t } = useTranslation();
   const { showToast } = useToastService();
   const { updateFollow } = useFollowService();
-  const follows = useFollows();
-  const hasNoNetwork = useConnectionState() === 'noNetwork';
+  const hasNoNetwork = useConnectionProblem() === 'noNetwork';
 
-  const existingFollow = follows.find(follow => follow.shareId === payload.shareId);
+  const { existingFollow, isAtLimit } = usePairingConflicts(payload.shareId);
   const form = useNameForm(payload.shareId, resumedName ?? existingFollow?.displayName ?? '');
 
   function returnHome(message: string): void {
@@ -39,16 +39,18 @@ export function NamePersonScreen({ navigation, route }: ScreenProps<'NamePerson'
 
   const isClaiming = claim.phase === 'claiming';
   const isDuplicate = existingFollow?.state === 'active' && !isClaiming;
-  const isAtLimit = !existingFollow && follows.length >= MAX_FOLLOWS_PER_DEVICE;
   const isWaitingForNetwork = hasNoNetwork && !isDuplicate;
   const error = claim.phase === 'failed' && !isDuplicate ? claim.error : undefined;
   const isCodeUnusable = error !== undefined && requiresNewCode(error);
   const canSubmit = !isAtLimit && !isWaitingForNetwork && !isCodeUnusable;
 
+  useEffect(() => {
+    // The keyboard would cover the check digits and any error.
+    if (claim.phase !== 'idle') Keyboard.dismiss();
+  }, [claim]);
+
   function saveName(displayName: string): void {
     if (!canSubmit) return;
-    // The keyboard would cover the check digits and any error.
-    Keyboard.dismiss();
     if (!isDuplicate) return startClaim(displayName);
     updateFollow(existingFollow.id, { displayName });
     returnHome(t('namePerson.renamed', { name: displayName }));

@@ -69,7 +69,7 @@ export function DoorSignScreen({ navigation }: ScreenProps<'DoorSign'>): ReactEl
         onLayout={event => setArea(event.nativeEvent.layout)}
       >
         {signPeople.map(person => (
-          <SignTile key={person.followId} person={person} layout={layout} />
+          <SignTile key={person.followId} person={person} {...layout} />
         ))}
       </ScrollView>
       <HoldToLeaveButton onLeave={leaveSign} />

@@ -1,9 +1,10 @@
-import { usePerson, useSortedFollowIds } from '@features/presence';
+import { usePerson, usePresenceService } from '@features/presence';
 import { ScreenFrame } from '@shared/components/ScreenFrame';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { clsx } from 'clsx';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { EmptyHome } from '../../components/EmptyHome';
 import { HomeHeader } from '../../components/HomeHeader';
 import { PeopleList } from '../../components/PeopleList';
@@ -17,20 +18,22 @@ const SPLIT_LAYOUT_MIN_WIDTH = 720;
 type PeopleScreenProps = ScreenProps<'Home' | 'PersonDetail'>;
 
 /** Returns the first followId, and keeps returning it when the list reorders. */
-function useDefaultFollowId(followIds: string[]): string | undefined {
+function useDefaultFollowId(): string | undefined {
   const [storedId, setStoredId] = useState<string>();
-  const followId = followIds.find(id => id === storedId) ?? followIds[0];
+  const followId = useStore(usePresenceService().people, ({ people }) =>
+    people.some(person => person.followId === storedId) ? storedId : people[0]?.followId,
+  );
   if (followId !== storedId) setStoredId(followId);
   return followId;
 }
 
 function PeoplePanes({ navigation, route }: PeopleScreenProps): ReactElement {
-  const followIds = useSortedFollowIds();
   const isSplit = useWindowDimensions().width >= SPLIT_LAYOUT_MIN_WIDTH;
   const isHomeRoute = route.name === 'Home';
   const [removalFollowId, setRemovalFollowId] = useState<string>();
 
-  const defaultFollowId = useDefaultFollowId(followIds);
+  const defaultFollowId = useDefaultFollowId();
+  const hasPeople = defaultFollowId !== undefined;
   const defaultPerson = usePerson(isSplit ? defaultFollowId : undefined);
   const selectedPerson = usePerson(route.params?.followId);
   const detailPerson = selectedPerson ?? defaultPerson;
@@ -63,17 +66,16 @@ function PeoplePanes({ navigation, route }: PeopleScreenProps): ReactElement {
     <View className="flex-1 flex-row">
       {(isHomeRoute || isSplit) && (
         <View className={clsx('flex-1', isDetailOnly && 'hidden', detailPerson && 'max-w-[440px]')}>
-          <HomeHeader hasPeople={followIds.length > 0} />
-          {followIds.length === 0 ? (
-            <EmptyHome onAdd={openScan} />
-          ) : (
+          <HomeHeader hasPeople={hasPeople} />
+          {hasPeople ? (
             <PeopleList
-              followIds={followIds}
               selectedFollowId={detailPerson?.followId}
               onSelect={selectPerson}
               onRemove={setRemovalFollowId}
               onAdd={openScan}
             />
+          ) : (
+            <EmptyHome onAdd={openScan} />
           )}
         </View>
       )}
