@@ -172,6 +172,10 @@ input[type='range'] {
   --lamp-size: 44px;
   height: 354px;
 }
+/* SwiftUI scales a long status down to fit beside the larger lamp. */
+.large .sketch-status {
+  font-size: 11px;
+}
 .sketch.small {
   --lamp-size: 48px;
   width: 158px;

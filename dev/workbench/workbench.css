@@ -8,6 +8,7 @@ svg,
 img,
 iframe {
   display: block;
+  max-width: 100%;
 }
 ol,
 ul {
