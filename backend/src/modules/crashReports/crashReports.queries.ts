@@ -5,7 +5,7 @@ import { crashReports } from '../../database/schema';
 import { DAY_MS, formatTimestamp } from '../../utils/time';
 
 /** A stored report is under 4 KB, so the table holds at most 40 MB. */
-export const MAX_STORED_CRASH_REPORTS = 10_000;
+const MAX_STORED_CRASH_REPORTS = 10_000;
 
 export interface CrashSummary extends CrashReport {
   count: number;

@@ -4,7 +4,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
 /** A shorter status, such as the gap while a headset is changed, is not announced. */
-export const MIN_STATUS_DURATION_MS = 15_000;
+const MIN_STATUS_DURATION_MS = 15_000;
 
 /** The debounce interval: at most one sound per person in this time. */
 const MIN_SOUND_INTERVAL_MS = 60_000;
