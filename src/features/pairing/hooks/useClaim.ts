@@ -24,17 +24,17 @@ export function useClaim(
   const [state, setState] = useState<ClaimState>({ phase: resumedName ? 'claiming' : 'idle' });
   const activeClaim = useRef<AbortController | null>(null);
 
-  function showState(newState: ClaimState): void {
+  function showCheckDigits(checkDigits: string): void {
     busyTimer.cancel();
-    setState(newState);
+    setState({ phase: 'claiming', checkDigits });
   }
 
   function runClaim(displayName: string): void {
     activeClaim.current = new AbortController();
     const { signal } = activeClaim.current;
-    const onPending = (checkDigits: string): void => showState({ phase: 'claiming', checkDigits });
+    const options = { signal, onPending: showCheckDigits };
 
-    void pairing.claimFollow(payload, displayName, { signal, onPending }).then(outcome => {
+    void pairing.claimFollow(payload, displayName, options).then(outcome => {
       if (signal.aborted) return;
       busyTimer.cancel();
       if (outcome === 'paired') return onPaired(displayName);

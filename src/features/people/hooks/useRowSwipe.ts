@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 /** A shorter horizontal movement belongs to a press or a scroll. */
 const ACTIVATION_DISTANCE = 10;
 
-/** The action is mounted when a swipe starts. This stands in until it has been measured. */
+/** The action is mounted when a swipe starts. This width applies until its first layout. */
 const ESTIMATED_ACTION_WIDTH = 110;
 
 /** A release is judged by where its velocity would carry the row in this time. */

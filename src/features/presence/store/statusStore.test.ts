@@ -93,6 +93,17 @@ describe('event order', () => {
   });
 });
 
+it('shows a change even if its snapshot cannot be stored', async () => {
+  const { phone, share } = await startPairedPhone('free');
+  jest.spyOn(phone.storedValues, 'set').mockImplementation(() => {
+    throw new Error('The disk is full.');
+  });
+
+  expect(() => share.reportStatus('video')).toThrow('The disk is full.');
+
+  expect(phone.getLamp('Kitchen')).toBe('video-lit');
+});
+
 describe.each([0, 10 * MINUTE, -10 * MINUTE])('with a clock skew of %i ms', clockSkewMs => {
   it('shows the true duration', async () => {
     const phone = await startTestPhone({ clockSkewMs });

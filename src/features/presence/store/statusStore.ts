@@ -62,11 +62,13 @@ export function createStatusStore(
       isActive(pairingId),
     );
     if (activeEntries.length === 0) return;
-    // Written first, because a subscriber may save a later snapshot.
-    for (const [pairingId, { snapshot }] of activeEntries) {
+    // The state comes first, so that a failed write cannot leave the previous status lit.
+    state.setState(Object.fromEntries(activeEntries));
+    for (const [pairingId] of activeEntries) {
+      // Read again, because a subscriber may have applied the heartbeat timeout.
+      const { snapshot } = getEntry(pairingId);
       if (snapshot) records.write(pairingId, snapshot);
     }
-    state.setState(Object.fromEntries(activeEntries));
   }
 
   function updateEntry(pairingId: string, changes: Partial<StatusEntry>): void {
