@@ -92,6 +92,8 @@ export function openSocketSession(
   function handleRevoked(shareId: string): void {
     const pairingId = subscriptions.getPairingId(shareId);
     if (!pairingId) return;
+    // The lamp must go out even if the revocation cannot be stored.
+    statuses.clearConfirmation(pairingId);
     follows.markRevoked(pairingId);
     handshakeBatch.addRevocation(pairingId);
   }

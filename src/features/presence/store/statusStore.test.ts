@@ -93,16 +93,22 @@ describe('event order', () => {
   });
 });
 
-it('shows a change even if its snapshot cannot be stored', async () => {
-  const { phone, share } = await startPairedPhone('free');
-  jest.spyOn(phone.storedValues, 'set').mockImplementation(() => {
-    throw new Error('The disk is full.');
-  });
+it.each([
+  ['a call', share => share.reportStatus('video'), 'video-lit'],
+  ['a revocation', share => share.revokeViewer(), 'free-outline'],
+])(
+  'does not stay green after %s that cannot be stored',
+  async (_event, sendEvent, expectedLamp) => {
+    const { phone, share } = await startPairedPhone('free');
+    jest.spyOn(phone.storedValues, 'set').mockImplementation(() => {
+      throw new Error('The disk is full.');
+    });
 
-  expect(() => share.reportStatus('video')).toThrow('The disk is full.');
+    expect(() => sendEvent(share)).toThrow('The disk is full.');
 
-  expect(phone.getLamp('Kitchen')).toBe('video-lit');
-});
+    expect(phone.getLamp('Kitchen')).toBe(expectedLamp);
+  },
+);
 
 describe.each([0, 10 * MINUTE, -10 * MINUTE])('with a clock skew of %i ms', clockSkewMs => {
   it('shows the true duration', async () => {

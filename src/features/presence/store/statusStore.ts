@@ -38,6 +38,7 @@ export interface StatusStore {
   applyHeartbeatTimeout(pairingId: string): void;
   /** An offline share sends no heartbeats, so a socket ping renews its `receivedAt`. */
   applyPing(): void;
+  clearConfirmation(pairingId: string): void;
   clearConfirmations(): void;
 }
 
@@ -143,6 +144,8 @@ export function createStatusStore(
       }
       saveEntries(changedEntries);
     },
+
+    clearConfirmation: pairingId => updateEntry(pairingId, { isConfirmed: false }),
 
     clearConfirmations() {
       const unconfirmedEntries = Object.entries(state.getState()).map(
