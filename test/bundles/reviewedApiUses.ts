@@ -9,8 +9,8 @@ export const REVIEWED_API_USES = {
   'engine.io-parser': ['TextDecoder', 'TransformStream'],
   // The first two are inside `try`. The others serve formatters that no translation uses.
   i18next: ['Intl.Locale', 'Intl.PluralRules', 'Intl.ListFormat', 'Intl.RelativeTimeFormat'],
-  // Inside `try` while loading. decodeQrImage.ts passes its own decoder and catches the rest.
-  qr: ['TextDecoder'],
+  // decodeQrImage.ts replaces the first. The others serve BarcodeDetector, which is not used.
+  qr: ['TextDecoder', 'DOMException', 'DOMRectReadOnly', 'createImageBitmap', 'document'],
   // Behind a test for window.ErrorEvent.
   react: ['window.dispatchEvent'],
   // Behind a test for the web platform.
