@@ -27,6 +27,8 @@ class GalleryPage {
     await this.app.getByRole('textbox').press('Enter');
     const row = this.app.getByTestId('person-row').filter({ hasText: displayName });
     await expect(row.getByTestId(/^lamp-\w+-lit$/)).toBeVisible();
+    // Widgets are published after a batching delay.
+    await expect(this.getSurface('Android large')).toContainText(displayName);
   }
 }
 
