@@ -5,8 +5,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ClaimError } from '../services/pairingService';
 import { usePairingService } from './usePairingService';
 
-/** A claim that completes sooner shows no spinner, which would only flash. */
-const BUSY_DELAY_MS = 150;
+/** Covers the claim and its first status on a good connection, where a spinner would only flash. */
+const BUSY_DELAY_MS = 300;
 
 export type ClaimState =
   | { phase: 'idle' }

@@ -60,12 +60,12 @@ it('sends one claim for a double tap', async () => {
   expect(relay.getRequests('claimCode')).toHaveLength(1);
 });
 
-it('shows that Save is busy once the claim has taken 150 ms', async () => {
+it('shows that Save is busy once the claim has taken 300 ms', async () => {
   const { app, relay } = await enterName();
   relay.responseDelayMs = SECOND;
   await app.pressButton('Save');
 
-  await app.advanceTime(149);
+  await app.advanceTime(299);
   expect(screen.getByRole('button', { name: 'Save' })).not.toBeBusy();
   await app.advanceTime(1);
   expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
@@ -78,8 +78,10 @@ it.each([
   const { app, relay } = await enterName();
   relay.claimResult = claimResult;
   await app.pressButton('Save');
+  // A repeated claim would show the check digits again.
+  relay.responseDelayMs = SECOND;
 
-  await app.advanceTime(150);
+  await app.advanceTime(300);
 
   expect(screen.getByText(expectedText)).toBeVisible();
 });
